@@ -1,0 +1,60 @@
+/** The fixed choices of the app. List order is display order; icons are Ionicons names. */
+
+export const SESSION_LENGTHS = [45, 60, 90] as const;
+
+export const WEEKLY_GOALS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+export const MOODS = [
+  { id: 'calm', label: 'Calm', icon: 'water-outline' },
+  { id: 'focused', label: 'Focused', icon: 'locate-outline' },
+  { id: 'energized', label: 'Energized', icon: 'flash-outline' },
+] as const;
+
+export const ACTIVITIES = [
+  { id: 'stretched', label: 'Stretched', icon: 'body-outline' },
+  { id: 'meditated', label: 'Meditated', icon: 'flower-outline' },
+  { id: 'read', label: 'Read', icon: 'book-outline' },
+  { id: 'walked', label: 'Walked', icon: 'walk-outline' },
+  { id: 'breathed', label: 'Breathed', icon: 'leaf-outline' },
+] as const;
+
+export const THEMES = [
+  { id: 'lavender-dawn', label: 'Lavender Dawn', isDark: false, premium: false },
+  { id: 'morning-sand', label: 'Morning Sand', isDark: false, premium: false },
+  { id: 'sage-mist', label: 'Sage Mist', isDark: false, premium: false },
+  { id: 'midnight', label: 'Midnight', isDark: true, premium: true },
+  { id: 'rose-quartz', label: 'Rose Quartz', isDark: true, premium: true },
+  { id: 'deep-ocean', label: 'Deep Ocean', isDark: true, premium: true },
+] as const;
+
+export const SOUNDS = [
+  { id: 'rain', label: 'Rain', icon: 'rainy-outline', premium: false },
+  { id: 'forest', label: 'Forest', icon: 'trail-sign-outline', premium: true },
+  { id: 'ocean', label: 'Ocean', icon: 'boat-outline', premium: true },
+  { id: 'fireplace', label: 'Fireplace', icon: 'bonfire-outline', premium: true },
+  { id: null, label: 'No sound', icon: 'volume-mute-outline', premium: false },
+] as const;
+
+export const PLANS = [
+  { id: 'monthly', label: 'Monthly' },
+  { id: 'annual', label: 'Annual' },
+  { id: 'lifetime', label: 'Lifetime' },
+] as const;
+
+export type SessionLength = (typeof SESSION_LENGTHS)[number];
+export type Mood = (typeof MOODS)[number];
+export type MoodId = Mood['id'];
+export type Activity = (typeof ACTIVITIES)[number];
+export type ActivityId = Activity['id'];
+export type ThemeId = (typeof THEMES)[number]['id'];
+export type SoundId = NonNullable<(typeof SOUNDS)[number]['id']>;
+export type PlanId = (typeof PLANS)[number]['id'];
+
+export function entryOf<Entry extends { id: string | null }>(
+  catalog: readonly Entry[],
+  id: Entry['id'],
+): Entry {
+  const entry = catalog.find((candidate) => candidate.id === id);
+  if (!entry) throw new RangeError(`Unknown id: ${id}`);
+  return entry;
+}

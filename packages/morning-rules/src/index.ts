@@ -1,0 +1,16 @@
+/** Every rule of the app as pure functions: no React, no storage, and the time passed in. */
+
+export * from './catalog';
+export * from './days';
+export * from './freezes';
+export * from './history';
+export * from './insights';
+export * from './milestones';
+export * from './monthFigures';
+export * from './premium';
+export type * from './records.types';
+export * from './review';
+export * from './sessionLog';
+export * from './streak';
+export * from './timer';
+export * from './week';

@@ -1,0 +1,53 @@
+/** Runs of consecutive counted days. */
+
+import { dayNumber } from './days';
+import type { Day, Session, StreakFreeze } from './records.types';
+
+export interface Streaks {
+  current: number;
+  longest: number;
+}
+
+// A day takes the highest mark that applies; a day with no mark breaks the run.
+const BRIDGED = 1;
+const COUNTED = 2;
+
+/** Today, frozen days and a running session's start date bridge a run and add nothing to it. */
+export function streaksOf(
+  sessions: readonly Session[],
+  freezes: readonly StreakFreeze[],
+  today: Day,
+): Streaks {
+  let earliest = today;
+  for (const { localDate } of sessions) if (localDate < earliest) earliest = localDate;
+
+  const origin = dayNumber(earliest);
+  const marks = new Uint8Array(dayNumber(today) - origin + 1);
+  const mark = (day: Day, value: number): void => {
+    const index = dayNumber(day) - origin;
+    if (value > (marks[index] ?? value)) marks[index] = value;
+  };
+  mark(today, BRIDGED);
+  for (const { coveredDate } of freezes) mark(coveredDate, BRIDGED);
+  for (const { status, localDate } of sessions) {
+    if (status !== 'abandoned') mark(localDate, status === 'completed' ? COUNTED : BRIDGED);
+  }
+
+  let current = 0;
+  let longest = 0;
+  for (const value of marks) {
+    if (value === COUNTED) current += 1;
+    else if (value !== BRIDGED) current = 0;
+    if (current > longest) longest = current;
+  }
+  return { current, longest };
+}
+
+/** The days from `first` to `last`, both included, that have a completed session. */
+export function countedDays(sessions: readonly Session[], first: Day, last: Day): Set<Day> {
+  const days = new Set<Day>();
+  for (const { status, localDate } of sessions) {
+    if (localDate >= first && localDate <= last && status === 'completed') days.add(localDate);
+  }
+  return days;
+}

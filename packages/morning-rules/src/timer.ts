@@ -1,0 +1,65 @@
+/** A session from start to end, timed by the wall clock alone. */
+
+import type { Moment, Session } from './records.types';
+
+export const MS_PER_MINUTE = 60_000;
+const CHIME_WINDOW_MS = 2000;
+
+export function newSession(
+  choices: Pick<Session, 'id' | 'plannedMinutes' | 'soundId'>,
+  { now, today }: Moment,
+): Session {
+  const startedAt = new Date(now).toISOString();
+  return {
+    ...choices,
+    startedAt,
+    endedAt: null,
+    status: 'running',
+    localDate: today,
+    mood: null,
+    activities: [],
+    note: '',
+    updatedAt: startedAt,
+  };
+}
+
+export function isRunning(session: Session): boolean {
+  return session.status === 'running';
+}
+
+export function isCompleted(session: Session): boolean {
+  return session.status === 'completed';
+}
+
+export function plannedMs(session: Session): number {
+  return session.plannedMinutes * MS_PER_MINUTE;
+}
+
+export function deadlineOf(session: Session): number {
+  return Date.parse(session.startedAt) + plannedMs(session);
+}
+
+export function remainingMs(session: Session, now: number): number {
+  return Math.min(Math.max(deadlineOf(session) - now, 0), plannedMs(session));
+}
+
+/** Ends a session at `now`: completed if its time is up, abandoned if not. */
+export function endSession(session: Session, now: number): Session {
+  const left = remainingMs(session, now);
+  return {
+    ...session,
+    status: left === 0 ? 'completed' : 'abandoned',
+    endedAt: new Date(deadlineOf(session) - left).toISOString(),
+    updatedAt: new Date(now).toISOString(),
+  };
+}
+
+/** The whole minutes that a finished session lasted. */
+export function minutesSpent({ startedAt, endedAt }: Session): number {
+  return Math.floor((Date.parse(endedAt ?? startedAt) - Date.parse(startedAt)) / MS_PER_MINUTE);
+}
+
+export function isChimeTimely(session: Session, now: number): boolean {
+  const late = now - deadlineOf(session);
+  return late >= 0 && late <= CHIME_WINDOW_MS;
+}
