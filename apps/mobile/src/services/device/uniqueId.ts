@@ -1,0 +1,3 @@
+/** Ids for new records. */
+
+export { randomUUID as uniqueId } from 'expo-crypto';
