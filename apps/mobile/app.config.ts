@@ -1,0 +1,58 @@
+/** The app's native configuration. A build is private unless it is marked as a development one. */
+
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const APP_ID = 'app.morningroutinetimer';
+const DAWN = '#E4DEFF';
+const DATABASE_SIZE_KEY = 'AsyncStorage_db_size_in_MB';
+
+// A development build needs the network to reach Metro.
+const isDevelopment = process.env.APP_VARIANT === 'development';
+
+const BLOCKED_PERMISSIONS = [
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  ...(isDevelopment ? [] : ['INTERNET']),
+];
+
+/** Android's default of 6 MB would fill within three years of long notes. */
+const withLargerDatabase: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradle) => {
+    gradle.modResults = [
+      ...gradle.modResults.filter((item) => !('key' in item) || item.key !== DATABASE_SIZE_KEY),
+      { type: 'property', key: DATABASE_SIZE_KEY, value: '64' },
+    ];
+    return gradle;
+  });
+
+const config: ExpoConfig = {
+  name: 'Morning Routine Timer',
+  slug: 'morning-routine-timer',
+  version: '1.0.0',
+  orientation: 'portrait',
+  icon: './assets/images/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: DAWN },
+  },
+  web: { favicon: './assets/images/favicon.png' },
+  plugins: [
+    ['expo-av', { microphonePermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/mark.png', imageWidth: 240, backgroundColor: DAWN },
+    ],
+  ],
+};
+
+export default withLargerDatabase(config);

@@ -1,0 +1,32 @@
+/** The buttons at the foot of a screen, which stay in reach while the rest scrolls. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../constants/theme';
+import { Button, type ButtonProps } from './Button';
+import { layout } from './layout';
+
+interface ActionBarProps {
+  main: ButtonProps;
+  other: ButtonProps;
+  /** Shown above the buttons. */
+  children?: ReactNode;
+}
+
+export function ActionBar({ main, other, children }: ActionBarProps): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  return (
+    <View style={[layout.stack, styles.bar, { paddingBottom }]}>
+      {children}
+      <View style={layout.row}>
+        <Button variant="quiet" {...other} />
+        <Button leavesScreen {...main} style={layout.fill} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

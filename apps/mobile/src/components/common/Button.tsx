@@ -1,0 +1,68 @@
+/** A button with a title: filled for a screen's main action, plain for the others. */
+
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+const TONES = { primary: 'onAccent', text: 'accent', quiet: 'muted' } as const;
+
+export interface ButtonProps {
+  title: string;
+  onPress: () => void;
+  variant?: keyof typeof TONES;
+  disabled?: boolean;
+  busy?: boolean;
+  leavesScreen?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  title,
+  variant = 'primary',
+  busy = false,
+  style,
+  ...rest
+}: ButtonProps): ReactElement {
+  const theme = useTheme();
+  const isPrimary = variant === 'primary';
+  return (
+    <Tappable
+      {...rest}
+      role="button"
+      label={title}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        isPrimary && [styles.primary, { backgroundColor: theme.accent }],
+        style,
+      ]}
+    >
+      {busy && <ActivityIndicator color={theme[TONES[variant]]} aria-hidden />}
+      <AppText
+        variant={isPrimary ? 'action' : 'label'}
+        tone={TONES[variant]}
+        centered
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.lg,
+  },
+  primary: { minHeight: 56 },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,36 @@
+/** A large card that is ticked by a tap anywhere on it. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useCardStyle } from './Card';
+import { CheckMark } from './CheckMark';
+import { layout } from './layout';
+import { Tappable } from './Tappable';
+
+interface CheckRowProps {
+  role: 'checkbox' | 'radio';
+  label: string;
+  isChecked: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+export function CheckRow({ isChecked, children, ...rest }: CheckRowProps): ReactElement {
+  return (
+    <Tappable
+      {...rest}
+      aria-checked={isChecked}
+      style={[useCardStyle(isChecked), layout.row, styles.row, isChecked && styles.checked]}
+    >
+      <CheckMark isChecked={isChecked} />
+      {children}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingVertical: spacing.sm },
+  // Makes up for the heavier border, so that nothing moves.
+  checked: { paddingVertical: spacing.sm - 1 },
+});

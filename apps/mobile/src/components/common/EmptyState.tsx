@@ -1,0 +1,38 @@
+/** A centred message for a screen with nothing to show, and what to do about it. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.box}>
+      <Icon name={icon} size={48} />
+      <AppText variant="heading" centered>
+        {title}
+      </AppText>
+      <AppText tone="muted" centered>
+        {hint}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xxxl,
+    paddingHorizontal: spacing.lg,
+  },
+});

@@ -1,0 +1,27 @@
+/** Catches a failed render. The stores live outside React, so nothing is lost with it. */
+
+import { Component, type ReactNode } from 'react';
+import { DeadEnd } from './DeadEnd';
+
+interface ErrorBoundaryProps {
+  children: ReactNode;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <DeadEnd
+        title="Something went wrong"
+        hint="Your mornings are still on this device."
+        onRetry={() => this.setState({ hasFailed: false })}
+      />
+    );
+  }
+}

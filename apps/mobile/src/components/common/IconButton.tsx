@@ -1,0 +1,25 @@
+/** A button that shows only an icon. */
+
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, ...rest }: IconButtonProps): ReactElement {
+  return (
+    <Tappable {...rest} role="button" style={styles.button}>
+      <Icon name={icon} size={24} tone={rest.disabled ? 'muted' : 'accent'} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

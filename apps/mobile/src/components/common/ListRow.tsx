@@ -1,0 +1,50 @@
+/** A tappable line of a list: an icon, a title, a value and a trailing mark. */
+
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { joinParts } from '../../constants/wording';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { Tappable } from './Tappable';
+
+interface ListRowProps extends Partial<Omit<ComponentProps<typeof Tappable>, 'children'>> {
+  title: string;
+  onPress: () => void;
+  icon?: IconName;
+  value?: string;
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  icon,
+  value = '',
+  trailing = <Icon name="chevron-forward" size={20} tone="muted" />,
+  ...rest
+}: ListRowProps): ReactElement {
+  return (
+    <Tappable
+      role="button"
+      label={joinParts([title, value], ': ')}
+      {...rest}
+      style={[layout.row, styles.row]}
+    >
+      {icon && <Icon name={icon} />}
+      <View style={[layout.fill, layout.spread]}>
+        <AppText style={layout.shrink}>{title}</AppText>
+        {value !== '' && (
+          <AppText tone="muted" style={layout.shrink}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,39 @@
+/** A text input on a card. */
+
+import type { ReactElement } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
+import { fontFamily, fontSize, MIN_TARGET, spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { useCardStyle } from './Card';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+}
+
+export function TextField({ label, style, ...rest }: TextFieldProps): ReactElement {
+  const { text, muted, accent } = useTheme();
+  return (
+    <TextInput
+      {...rest}
+      aria-label={label}
+      placeholderTextColor={muted}
+      cursorColor={accent}
+      style={[useCardStyle() as StyleProp<TextStyle>, styles.field, { color: text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: MIN_TARGET,
+    paddingVertical: spacing.md,
+    fontFamily: fontFamily.regular,
+    fontSize: fontSize.md,
+  },
+});

@@ -1,0 +1,20 @@
+/** Layout styles that many components share. */
+
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  /** Two ends of a line, which fall onto two lines when large text needs the room. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  stack: { gap: spacing.sm },
+});

@@ -1,0 +1,36 @@
+/** A mood or an activity with its count and a bar. */
+
+import type { Activity, Mood, Tally } from '@morning/rules';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { layout } from '../common/layout';
+import { Meter } from '../common/Meter';
+
+interface TallyBarProps extends Tally<Mood | Activity> {
+  outOf: number;
+  caption: string;
+}
+
+export function TallyBar({ item, count, outOf, caption }: TallyBarProps): ReactElement {
+  return (
+    <>
+      <Icon name={item.icon} />
+      <View style={styles.body}>
+        <View style={layout.spread}>
+          <AppText variant="label">{item.label}</AppText>
+          <AppText variant="small" tone="muted" style={layout.shrink}>
+            {caption}
+          </AppText>
+        </View>
+        <Meter value={count} outOf={outOf} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.xs },
+});

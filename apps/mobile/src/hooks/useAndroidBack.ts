@@ -1,0 +1,15 @@
+/** Takes over Android's Back button while a screen is showing. */
+
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+export function useAndroidBack(onBack: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}

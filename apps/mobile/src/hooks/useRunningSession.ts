@@ -1,0 +1,73 @@
+/** What the Session screen shows and does. */
+
+import { deadlineOf, remainingMs, type Session } from '@morning/rules';
+import { useEffect, useState } from 'react';
+import { clockTimeOf, now } from '../services/clock/clock';
+import { onForeground } from '../services/device/foreground';
+import { keepScreenAwake } from '../services/device/keepAwake';
+import { selectRunning, useRecordStore } from '../store/recordStore';
+import { checkDeadline } from '../store/reviewActions';
+import { endSessionEarly } from '../store/sessionActions';
+import { setSoundMuted, useSoundStore } from '../store/soundStore';
+import { useSetting } from './useRecords';
+
+const SECOND_MS = 1000;
+
+interface RunningSession {
+  session: Session;
+  endsAt: string;
+  willChime: boolean;
+  endEarly: () => void;
+}
+
+interface SoundControl {
+  state: 'playing' | 'muted' | 'halted';
+  toggle: () => void;
+}
+
+export function useRunningSession(): RunningSession | null {
+  const session = useRecordStore(selectRunning);
+  const willChime = useSetting('chimeOn');
+  useEffect(keepScreenAwake, []);
+  if (!session) return null;
+  return {
+    session,
+    endsAt: clockTimeOf(deadlineOf(session)),
+    willChime,
+    endEarly: endSessionEarly,
+  };
+}
+
+function secondsLeft(session: Session): number {
+  return Math.ceil(remainingMs(session, now()) / SECOND_MS);
+}
+
+/** Ticks on the session's own second, so that the last tick falls on zero. */
+export function useSecondsLeft(session: Session): number {
+  const [seconds, setSeconds] = useState(() => secondsLeft(session));
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function tick(): void {
+      clearTimeout(timer);
+      const left = remainingMs(session, now());
+      setSeconds(secondsLeft(session));
+      timer = setTimeout(tick, left % SECOND_MS || SECOND_MS);
+      checkDeadline();
+    }
+    tick();
+    const stopWatching = onForeground(tick);
+    return () => {
+      clearTimeout(timer);
+      stopWatching();
+    };
+  }, [session]);
+  return seconds;
+}
+
+export function useSoundControl(session: Session): SoundControl {
+  const isMuted = useSetting('mutedSessionId') === session.id;
+  const isHalted = useSoundStore((sound) => sound.isHalted);
+  const unmuted = isHalted ? 'halted' : 'playing';
+  const state = isMuted ? 'muted' : unmuted;
+  return { state, toggle: () => setSoundMuted(state === 'playing') };
+}

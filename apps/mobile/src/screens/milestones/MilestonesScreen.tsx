@@ -1,0 +1,25 @@
+/** Milestones: the hours completed, and the marks along the way. */
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../components/common/layout';
+import { Page } from '../../components/common/Page';
+import { Screen } from '../../components/common/Screen';
+import { MilestoneTile } from '../../components/milestones/MilestoneTile';
+import { countText } from '../../constants/wording';
+import { useMilestones } from '../../hooks/useMilestones';
+
+export function MilestonesScreen(): ReactElement {
+  const { milestones, totalHours } = useMilestones();
+  return (
+    <Screen>
+      <Page title="Milestones" subtitle={`${countText(totalHours, 'hour')} completed`} hasOnlyText>
+        <View style={layout.wrap}>
+          {milestones.map((milestone) => (
+            <MilestoneTile key={milestone.hours} {...milestone} />
+          ))}
+        </View>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+/** Stats: one month's figures, or a preview of them without premium. */
+
+import { STATS } from '@morning/rules';
+import type { ReactElement } from 'react';
+import { Page } from '../../components/common/Page';
+import { Screen } from '../../components/common/Screen';
+import { MonthStats } from '../../components/stats/MonthStats';
+import { StatsPreview } from '../../components/stats/StatsPreview';
+import { useIsLocked } from '../../hooks/useRecords';
+
+export function StatsScreen(): ReactElement {
+  return (
+    <Screen>
+      <Page title="Stats">{useIsLocked(STATS) ? <StatsPreview /> : <MonthStats />}</Page>
+    </Screen>
+  );
+}
