@@ -1,0 +1,129 @@
+/** Drives the web build as a user would. Every test also fails on an error or an outside request. */
+
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { MINUTE, storageEntries, TODAY, type Seed } from '../../testing/histories';
+
+declare global {
+  interface Window {
+    /** Every sound that the page began to play. */
+    played: HTMLMediaElement[];
+  }
+}
+
+/** Fills storage from a page of the same origin that is not the app. */
+export async function seedStorage(page: Page, seed: Seed): Promise<void> {
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (entries) => Object.assign(localStorage, entries) && null,
+    storageEntries(seed),
+  );
+}
+
+export class App {
+  constructor(readonly page: Page) {}
+
+  async open(seed: Seed = {}, time = `${TODAY}T06:05:00Z`): Promise<void> {
+    await this.page.clock.install({ time });
+    await this.page.addInitScript(() => {
+      window.played = [];
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function () {
+        if (!window.played.includes(this)) window.played.push(this);
+        this.dataset.name = /(\w+)\.\w+\.wav/.exec(this.src)?.[1];
+        return play.call(this);
+      };
+    });
+    await seedStorage(this.page, seed);
+    await this.page.goto('/');
+    await this.page.getByRole('heading').first().waitFor();
+  }
+
+  /** Kills the app, lets time pass, and opens it again. */
+  async relaunch(afterMs = 0): Promise<void> {
+    await this.page.goto('/metadata.json');
+    await this.page.clock.fastForward(afterMs);
+    await this.page.goto('/');
+  }
+
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  radio(name: string | RegExp): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  checkbox(name: string): Locator {
+    return this.page.getByRole('checkbox', { name, exact: true });
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  get note(): Locator {
+    return this.page.getByRole('textbox', { name: 'Note' });
+  }
+
+  get rows(): Locator {
+    return this.page.getByTestId('session-row');
+  }
+
+  async goTo(tab: string): Promise<void> {
+    await this.page.getByRole('tab', { name: tab }).click();
+  }
+
+  async start(minutes = 60): Promise<void> {
+    await this.radio(`${minutes} min`).click();
+    await this.button('Start').click();
+    await this.page.getByRole('timer').waitFor();
+  }
+
+  /** Lets the running session reach zero with the screen open. */
+  async runOut(): Promise<void> {
+    const [minutes = 0, seconds = 0] = (await this.page.getByRole('timer').innerText())
+      .split(':')
+      .map(Number);
+    await this.page.clock.fastForward(minutes * MINUTE + (seconds - 2) * 1000);
+    await this.page.clock.runFor(2000);
+    await this.text('How was your morning?').waitFor();
+  }
+
+  async completeMorning(minutes = 60): Promise<void> {
+    await this.start(minutes);
+    await this.runOut();
+    await this.radio('Calm').click();
+    await this.button('Save').click();
+  }
+
+  async expectStreaks(current: number, best: number): Promise<void> {
+    await expect(this.page.getByLabel(`Current streak: ${current}`, { exact: true })).toBeVisible();
+    await expect(this.page.getByLabel(`Best streak: ${best}`, { exact: true })).toBeVisible();
+  }
+
+  /** The sounds that are audibly playing now. */
+  playing(): Promise<(string | undefined)[]> {
+    return this.page.evaluate(() =>
+      window.played
+        .filter((media) => !media.paused && !media.muted && media.currentTime > 0)
+        .map((media) => media.dataset.name),
+    );
+  }
+}
+
+export const test = base.extend<{ app: App }>({
+  app: async ({ page, context, baseURL }, run) => {
+    const troubles: string[] = [];
+    context.on('weberror', (error) => troubles.push(error.error().message));
+    context.on('console', (message) => {
+      if (message.type() === 'error') troubles.push(message.text());
+    });
+    context.on('request', (request) => {
+      if (!request.url().startsWith(`${baseURL}/`)) troubles.push(request.url());
+    });
+    await run(new App(page));
+    expect(troubles).toEqual([]);
+  },
+});
+
+export { expect };
