@@ -57,7 +57,10 @@ export function useNextSession(): NextSession {
   return {
     minutes: choice.minutes,
     chooseMinutes: (minutes) => setChoice({ minutes, usual }),
-    start: () => startSession(choice.minutes),
+    start: () => {
+      startSession(choice.minutes);
+      if (choice.minutes !== usual) setChoice({ minutes: usual, usual });
+    },
   };
 }
 

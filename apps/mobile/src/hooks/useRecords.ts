@@ -1,11 +1,12 @@
 /** Subscriptions to single parts of the records, shared by the screens' hooks. */
 
 import { isLocked, type Day, type Gated, type Session, type Settings } from '@morning/rules';
+import { useDeferredValue } from 'react';
 import { selectSessions, selectSettings, useRecordStore } from '../store/recordStore';
 
-/** Every session, newest first. */
+/** Every session, newest first. A change reaches covered screens after the visible one has painted. */
 export function useSessions(): Session[] {
-  return useRecordStore(selectSessions);
+  return useDeferredValue(useRecordStore(selectSessions));
 }
 
 export function useToday(): Day {

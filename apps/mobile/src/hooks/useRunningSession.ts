@@ -8,7 +8,7 @@ import { keepScreenAwake } from '../services/device/keepAwake';
 import { selectRunning, useRecordStore } from '../store/recordStore';
 import { checkDeadline } from '../store/reviewActions';
 import { endSessionEarly } from '../store/sessionActions';
-import { setSoundMuted, useSoundStore } from '../store/soundStore';
+import { setSoundMuted, useIsSoundHalted } from '../store/soundStore';
 import { useSetting } from './useRecords';
 
 const SECOND_MS = 1000;
@@ -66,7 +66,7 @@ export function useSecondsLeft(session: Session): number {
 
 export function useSoundControl(session: Session): SoundControl {
   const isMuted = useSetting('mutedSessionId') === session.id;
-  const isHalted = useSoundStore((sound) => sound.isHalted);
+  const isHalted = useIsSoundHalted();
   const unmuted = isHalted ? 'halted' : 'playing';
   const state = isMuted ? 'muted' : unmuted;
   return { state, toggle: () => setSoundMuted(state === 'playing') };

@@ -1,10 +1,23 @@
-/** Which part of the morning the app is in. It alone decides which screens exist. */
+/** The screen that the records call for, if any, whatever the user was looking at. */
 
-import { selectCheckIn, selectRunning, useRecordStore } from '../store/recordStore';
+import {
+  selectCheckIn,
+  selectRunning,
+  useRecordStore,
+  type RecordState,
+} from '../store/recordStore';
 
-export function useStage(): 'session' | 'checkIn' | 'browsing' {
-  return useRecordStore((state) => {
-    if (selectRunning(state)) return 'session';
-    return selectCheckIn(state) ? 'checkIn' : 'browsing';
-  });
+export type Stage = 'Session' | 'CheckIn' | undefined;
+
+function selectStage(state: RecordState): Stage {
+  if (selectRunning(state)) return 'Session';
+  return selectCheckIn(state) && 'CheckIn';
+}
+
+export function currentStage(): Stage {
+  return selectStage(useRecordStore.getState());
+}
+
+export function useStage(): Stage {
+  return useRecordStore(selectStage);
 }

@@ -1,34 +1,39 @@
-/** The stack. A running session or an owed check-in is the only screen while it lasts. */
+/** The stack: the tabs at its foot, and the screens that cover them. */
 
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { layout } from '../components/common/layout';
 import type { StackRoutes } from '../constants/routes.types';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { useStage } from '../hooks/useStage';
-import { useTheme } from '../hooks/useTheme';
+import { currentStage } from '../hooks/useStage';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { SessionDetailScreen } from '../screens/history/SessionDetailScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { SessionScreen } from '../screens/session/SessionScreen';
+import { StageKeeper, withStage } from './StageKeeper';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<StackRoutes>();
 
-// The stage changes in one step, so that two of its screens are never live together.
+// Screens paint their own ground, so a change of theme never has to pass through the navigators.
+const CLEAR_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: 'transparent' },
+};
+
+// These go blank when their record goes, so they leave at once, and never by a swipe.
 const STAGE_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
 
-export function RootNavigator(): ReactElement {
-  const stage = useStage();
+export const RootNavigator = memo(function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const { page } = useTheme();
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
-    [page],
-  );
+  const [initialState] = useState(() => withStage([{ name: 'Tabs' }], currentStage()));
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={CLEAR_THEME}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
@@ -37,20 +42,13 @@ export function RootNavigator(): ReactElement {
           ...(isMotionReduced && { animation: 'none' }),
         }}
       >
-        {stage === 'session' && (
-          <Stack.Screen name="Session" component={SessionScreen} options={STAGE_OPTIONS} />
-        )}
-        {stage === 'checkIn' && (
-          <Stack.Screen name="CheckIn" component={CheckInScreen} options={STAGE_OPTIONS} />
-        )}
-        {stage === 'browsing' && (
-          <>
-            <Stack.Screen name="Tabs" component={TabNavigator} options={STAGE_OPTIONS} />
-            <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
-          </>
-        )}
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Session" component={SessionScreen} options={STAGE_OPTIONS} />
+        <Stack.Screen name="CheckIn" component={CheckInScreen} options={STAGE_OPTIONS} />
+        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
+      <StageKeeper />
     </NavigationContainer>
   );
-}
+});

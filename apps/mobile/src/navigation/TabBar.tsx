@@ -1,13 +1,13 @@
 /** The bar of tabs, built from the app's own controls. */
 
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Tappable } from '../components/common/Tappable';
 import type { TabRoutes } from '../constants/routes.types';
-import { useTheme } from '../hooks/useTheme';
+import { usePaint } from '../hooks/useTheme';
 
 const ICONS = {
   Home: 'sunny',
@@ -17,39 +17,53 @@ const ICONS = {
   Settings: 'settings',
 } as const satisfies Record<keyof TabRoutes, IconName>;
 
-// VoiceOver has no tab role in React Native, and would not say that these can be pressed.
+// React Native gives VoiceOver no trait for a tab, so it would not say that these can be pressed.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+interface TabProps {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  onOpen: (name: string) => void;
+}
+
+const Tab = memo(function Tab({ name, isSelected, onOpen }: TabProps): ReactElement {
+  const tone = isSelected ? 'accent' : 'muted';
+  return (
+    <Tappable
+      role={TAB_ROLE}
+      label={name}
+      aria-selected={isSelected}
+      onPress={() => onOpen(name)}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? ICONS[name] : `${ICONS[name]}-outline`} size="lg" tone={tone} />
+      <AppText variant="tiny" tone={tone} maxFontSizeMultiplier={1.2}>
+        {name}
+      </AppText>
+    </Tappable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { card, border } = useTheme();
+  const { fill, edge } = usePaint();
+  // Merged, so that History keeps its filter.
+  const open = useCallback(
+    (name: string) => navigation.navigate(name, undefined, { merge: true }),
+    [navigation],
+  );
   return (
     <View
       role="tablist"
-      style={[
-        styles.bar,
-        { backgroundColor: card, borderColor: border, paddingBottom: insets.bottom },
-      ]}
+      style={[styles.bar, fill.card, edge.border, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map(({ key, name, params }, index) => {
-        const isSelected = index === state.index;
-        const icon = ICONS[name as keyof TabRoutes];
-        const tone = isSelected ? 'accent' : 'muted';
-        return (
-          <Tappable
-            key={key}
-            role={TAB_ROLE}
-            label={name}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name, params)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} tone={tone} />
-            <AppText variant="tiny" tone={tone} maxFontSizeMultiplier={1.2}>
-              {name}
-            </AppText>
-          </Tappable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name as keyof TabRoutes}
+          isSelected={index === state.index}
+          onOpen={open}
+        />
+      ))}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { create } from 'zustand';
 import { currentMoment } from '../services/clock/clock';
 import { NO_RECORDS } from '../services/storage/recordStorage';
 import type { ReadFault, StoredRecords } from '../services/storage/storage.types';
+import { cached } from './cached';
 
 export interface RecordState {
   /** Only `ready` lets the navigator show. */
@@ -30,23 +31,15 @@ export const useRecordStore = create<RecordState>(() => ({
   hasUnsavedChanges: false,
 }));
 
-/** Records are never mutated, so a result holds for as long as its input lives. */
-function cached<Input extends object, Result>(
-  derive: (input: Input) => Result,
-): (input: Input) => Result {
-  const results = new WeakMap<Input, Result>();
-  return (input) => {
-    if (!results.has(input)) results.set(input, derive(input));
-    return results.get(input) as Result;
-  };
-}
-
 const sortedMonth = cached((sessions: Session[]) => [...sessions].sort(byNewest));
 
+// `concat` copies a month at a time, where `flatMap` goes session by session.
 const sortedHistory = cached((months: StoredRecords['months']) =>
-  Object.entries(months)
-    .sort(([a], [b]) => (a < b ? 1 : -1))
-    .flatMap(([, sessions]) => sortedMonth(sessions)),
+  ([] as Session[]).concat(
+    ...Object.entries(months)
+      .sort(([a], [b]) => (a < b ? 1 : -1))
+      .map(([, sessions]) => sortedMonth(sessions)),
+  ),
 );
 
 const runningIn = cached((sessions: Session[]) => sessions.find(isRunning));

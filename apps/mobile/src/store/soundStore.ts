@@ -6,7 +6,8 @@ import { selectRunning, selectSettings, type RecordState } from './recordStore';
 import { checkDeadline } from './reviewActions';
 import { changeSettings } from './settingsActions';
 
-export const useSoundStore = create<{ isHalted: boolean }>(() => ({ isHalted: false }));
+/** Whether something other than the user has stopped the sound. */
+export const useIsSoundHalted = create<boolean>(() => false);
 
 let playing: { sessionId: string; loop: Loop } | null = null;
 
@@ -27,7 +28,7 @@ export function followSession(state: RecordState): void {
     isMuted: mutedSessionId === session.id,
     followSilentSwitch,
     onPulse: checkDeadline,
-    onHalted: (isHalted) => useSoundStore.setState({ isHalted }),
+    onHalted: (isHalted) => useIsSoundHalted.setState(isHalted),
   });
   playing = { sessionId: session.id, loop };
 }

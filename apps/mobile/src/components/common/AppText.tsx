@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { fontFamily, fontSize, type Tone } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { usePaint } from '../../hooks/useTheme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
@@ -18,9 +18,9 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const color = useTheme()[tone];
+  const { ink } = usePaint();
   return (
-    <Text {...rest} style={[variants[variant], centered && styles.centered, { color }, style]} />
+    <Text {...rest} style={[variants[variant], centered && styles.centered, ink[tone], style]} />
   );
 }
 

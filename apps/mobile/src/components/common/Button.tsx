@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { usePaint, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -27,6 +27,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const theme = useTheme();
+  const { fill } = usePaint();
   const isPrimary = variant === 'primary';
   return (
     <Tappable
@@ -34,11 +35,7 @@ export function Button({
       role="button"
       label={title}
       aria-busy={busy}
-      style={[
-        styles.button,
-        isPrimary && [styles.primary, { backgroundColor: theme.accent }],
-        style,
-      ]}
+      style={[styles.button, isPrimary && [styles.primary, fill.accent], style]}
     >
       {busy && <ActivityIndicator color={theme[TONES[variant]]} aria-hidden />}
       <AppText

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { usePaint } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 
 interface CheckMarkProps {
@@ -11,13 +11,10 @@ interface CheckMarkProps {
 }
 
 export function CheckMark({ isChecked }: CheckMarkProps): ReactElement {
-  const { accent, muted } = useTheme();
-  const colours = isChecked
-    ? { backgroundColor: accent, borderColor: accent }
-    : { borderColor: muted };
+  const { fill, edge } = usePaint();
   return (
-    <View style={[styles.mark, colours]}>
-      {isChecked && <Icon name="checkmark" size={18} tone="onAccent" />}
+    <View style={[styles.mark, isChecked ? [fill.accent, edge.accent] : edge.muted]}>
+      {isChecked && <Icon name="checkmark" size="sm" tone="onAccent" />}
     </View>
   );
 }

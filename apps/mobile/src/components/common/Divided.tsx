@@ -2,14 +2,14 @@
 
 import { Children, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
+import { usePaint } from '../../hooks/useTheme';
 
 export function Divided({ children, ...rest }: ViewProps): ReactElement {
-  const borderColor = useTheme().border;
+  const { edge } = usePaint();
   return (
     <View {...rest}>
       {Children.toArray(children).map((row, index) => (
-        <View key={(row as ReactElement).key} style={index > 0 && [styles.line, { borderColor }]}>
+        <View key={(row as ReactElement).key} style={index > 0 && [styles.line, edge.border]}>
           {row}
         </View>
       ))}

@@ -16,7 +16,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.box}>
-      <Icon name={icon} size={48} />
+      <Icon name={icon} size="xl" />
       <AppText variant="heading" centered>
         {title}
       </AppText>

@@ -15,7 +15,7 @@ interface IconButtonProps {
 export function IconButton({ icon, ...rest }: IconButtonProps): ReactElement {
   return (
     <Tappable {...rest} role="button" style={styles.button}>
-      <Icon name={icon} size={24} tone={rest.disabled ? 'muted' : 'accent'} />
+      <Icon name={icon} size="lg" tone={rest.disabled ? 'muted' : 'accent'} />
     </Tappable>
   );
 }

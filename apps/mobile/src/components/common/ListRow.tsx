@@ -21,7 +21,7 @@ export function ListRow({
   title,
   icon,
   value = '',
-  trailing = <Icon name="chevron-forward" size={20} tone="muted" />,
+  trailing = <Icon name="chevron-forward" size="sm" tone="muted" />,
   ...rest
 }: ListRowProps): ReactElement {
   return (

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { usePaint } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -23,7 +23,7 @@ export function Pills<Id>({
   onChange,
   fit = 'fill',
 }: PillsProps<Id>): ReactElement {
-  const theme = useTheme();
+  const { fill, edge } = usePaint();
   return (
     <View
       role="radiogroup"
@@ -42,9 +42,7 @@ export function Pills<Id>({
             style={[
               styles.pill,
               styles[fit],
-              isChosen
-                ? { backgroundColor: theme.accent, borderColor: theme.accent }
-                : { backgroundColor: theme.card, borderColor: theme.border },
+              isChosen ? [fill.accent, edge.accent] : [fill.card, edge.border],
             ]}
           >
             <AppText

@@ -32,7 +32,7 @@ export function SoundPicker({ onPicked }: SoundPickerProps): ReactElement {
           }}
           trailing={
             isChoiceLocked(sound) ? (
-              <Icon name="lock-closed-outline" size={26} tone="muted" />
+              <Icon name="lock-closed-outline" size="lg" tone="muted" />
             ) : (
               <CheckMark isChecked={sound.id === soundId} />
             )

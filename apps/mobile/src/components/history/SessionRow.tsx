@@ -46,7 +46,7 @@ export const SessionRow = memo(function SessionRow({
         <AppText variant="strong">{dateText(localDate, 'short')}</AppText>
         <View style={styles.icons}>
           {activitiesIn(activities).map(({ icon }) => (
-            <Icon key={icon} name={icon} size={20} />
+            <Icon key={icon} name={icon} size="sm" />
           ))}
         </View>
       </View>

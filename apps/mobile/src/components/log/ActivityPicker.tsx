@@ -34,7 +34,7 @@ export const ActivityPicker = memo(function ActivityPicker({
           onPress={() => onEdit(() => ({ activities: lastTime }))}
           style={[layout.row, styles.shortcut]}
         >
-          <Icon name="repeat" size={18} />
+          <Icon name="repeat" size="sm" />
           <AppText variant="smallLabel" tone="accent" style={layout.fill}>
             {shortcut}
           </AppText>
@@ -52,7 +52,7 @@ export const ActivityPicker = memo(function ActivityPicker({
             <AppText variant="label" style={layout.fill}>
               {label}
             </AppText>
-            <Icon name={icon} size={24} />
+            <Icon name={icon} size="lg" />
           </CheckRow>
         ))}
       </View>

@@ -29,11 +29,11 @@ function MoodTile({ mood, isChosen, onPress }: MoodTileProps): ReactElement {
       onPress={onPress}
       style={[useCardStyle(isChosen), styles.tile, isChosen && styles.chosen]}
     >
-      <Icon name={mood.icon} size={24} />
+      <Icon name={mood.icon} size="lg" />
       <AppText variant="label">{mood.label}</AppText>
       {isChosen && (
         <View style={styles.tick}>
-          <Icon name="checkmark-circle" size={18} />
+          <Icon name="checkmark-circle" size="sm" />
         </View>
       )}
     </Tappable>

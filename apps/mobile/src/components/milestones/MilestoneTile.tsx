@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { countText, dateText } from '../../constants/wording';
 import type { Milestone } from '../../hooks/useMilestones';
-import { useTheme } from '../../hooks/useTheme';
+import { usePaint } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 
 export function MilestoneTile({ hours, reachedOn }: Milestone): ReactElement {
-  const { tint } = useTheme();
+  const { fill } = usePaint();
   const title = countText(hours, 'hour');
   const state = reachedOn ? `Reached ${dateText(reachedOn, 'date')}` : 'Locked';
   return (
@@ -19,11 +19,11 @@ export function MilestoneTile({ hours, reachedOn }: Milestone): ReactElement {
       accessible
       role="group"
       aria-label={`${title}: ${state}`}
-      style={[styles.tile, reachedOn !== null && { backgroundColor: tint }]}
+      style={[styles.tile, reachedOn !== null && fill.tint]}
     >
       <Icon
         name={reachedOn ? 'ribbon' : 'lock-closed-outline'}
-        size={36}
+        size="xl"
         tone={reachedOn ? 'accent' : 'muted'}
       />
       <AppText variant="action" centered>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../constants/theme';
 import { useEditableSetting } from '../../hooks/useSettings';
-import { useTheme } from '../../hooks/useTheme';
+import { usePaint } from '../../hooks/useTheme';
 import { ListRow } from '../common/ListRow';
 
 interface SwitchRowProps {
@@ -14,7 +14,7 @@ interface SwitchRowProps {
 
 export function SwitchRow({ title, setting }: SwitchRowProps): ReactElement {
   const [isOn, setIsOn] = useEditableSetting(setting);
-  const { accent, muted, card } = useTheme();
+  const { fill } = usePaint();
   return (
     <ListRow
       role="switch"
@@ -22,8 +22,8 @@ export function SwitchRow({ title, setting }: SwitchRowProps): ReactElement {
       aria-checked={isOn}
       onPress={() => setIsOn(!isOn)}
       trailing={
-        <View style={[styles.track, isOn && styles.on, { backgroundColor: isOn ? accent : muted }]}>
-          <View style={[styles.thumb, { backgroundColor: card }]} />
+        <View style={[styles.track, isOn ? [styles.on, fill.accent] : fill.muted]}>
+          <View style={[styles.thumb, fill.card]} />
         </View>
       }
     />

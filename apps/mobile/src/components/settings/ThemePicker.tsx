@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { PALETTES, radius, spacing } from '../../constants/theme';
 import { useSetting } from '../../hooks/useRecords';
 import { useGatedChoices } from '../../hooks/useSettings';
-import { ThemeContext, useTheme } from '../../hooks/useTheme';
+import { ThemeContext, usePaint } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 
 export function ThemePicker(): ReactElement {
   const themeId = useSetting('themeId');
-  const { accent, border } = useTheme();
+  const { edge } = usePaint();
   const { isChoiceLocked, choose } = useGatedChoices();
   return (
     <View role="radiogroup" aria-label="Theme" style={styles.grid}>
@@ -32,7 +32,7 @@ export function ThemePicker(): ReactElement {
             style={styles.option}
           >
             <View
-              style={[styles.swatch, { backgroundColor, borderColor: isChosen ? accent : border }]}
+              style={[styles.swatch, isChosen ? edge.accent : edge.border, { backgroundColor }]}
             >
               <ThemeContext value={palette}>
                 {(isChosen || isLocked) && <Icon name={isLocked ? 'lock-closed' : 'checkmark'} />}

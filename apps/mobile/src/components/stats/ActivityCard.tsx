@@ -37,7 +37,7 @@ export function ActivityCard({ figures }: ActivityCardProps): ReactElement {
               style={layout.row}
             >
               <TallyBar {...tally} outOf={listed} caption={caption} />
-              <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />
+              <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="sm" tone="muted" />
             </Tappable>
             {isOpen && <ActivityDetails activity={tally.item} month={month} />}
           </View>

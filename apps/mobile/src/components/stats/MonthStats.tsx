@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { dateText } from '../../constants/wording';
 import { useStats } from '../../hooks/useStats';
 import { AppText } from '../common/AppText';
+import { BelowTheFold } from '../common/BelowTheFold';
 import { IconButton } from '../common/IconButton';
 import { layout } from '../common/layout';
 import { ActivityCard } from './ActivityCard';
@@ -39,9 +40,11 @@ export function MonthStats(): ReactElement {
   return (
     <>
       <MonthOverview figures={figures} header={stepper} />
-      <ActivityCard figures={figures} />
-      <MoodCard moods={figures.moods} />
-      <InsightList figures={figures} />
+      <BelowTheFold>
+        <ActivityCard figures={figures} />
+        <MoodCard moods={figures.moods} />
+        <InsightList figures={figures} />
+      </BelowTheFold>
     </>
   );
 }

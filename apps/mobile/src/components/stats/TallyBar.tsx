@@ -3,11 +3,11 @@
 import type { Activity, Mood, Tally } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { radius, spacing } from '../../constants/theme';
+import { usePaint } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
-import { Meter } from '../common/Meter';
 
 interface TallyBarProps extends Tally<Mood | Activity> {
   outOf: number;
@@ -15,6 +15,7 @@ interface TallyBarProps extends Tally<Mood | Activity> {
 }
 
 export function TallyBar({ item, count, outOf, caption }: TallyBarProps): ReactElement {
+  const { fill } = usePaint();
   return (
     <>
       <Icon name={item.icon} />
@@ -25,7 +26,11 @@ export function TallyBar({ item, count, outOf, caption }: TallyBarProps): ReactE
             {caption}
           </AppText>
         </View>
-        <Meter value={count} outOf={outOf} />
+        <View style={[styles.bar, fill.tint]}>
+          <View
+            style={[styles.bar, fill.accent, { width: `${count && (100 * count) / outOf}%` }]}
+          />
+        </View>
       </View>
     </>
   );
@@ -33,4 +38,5 @@ export function TallyBar({ item, count, outOf, caption }: TallyBarProps): ReactE
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xs },
+  bar: { height: 8, borderRadius: radius.sm },
 });

@@ -26,12 +26,15 @@ export function HistoryScreen({
   const filter = entryOf(FILTERS, route.params?.activity ?? null);
   const sessions = useHistory(filter.id);
   const list = useRef<FlatList<Session>>(null);
+  const isScrolled = useRef(false);
   const open = useCallback(
     (id: string) => navigation.navigate('SessionDetail', { id }),
     [navigation],
   );
   // Stats can change the filter while the list is scrolled far down.
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  useEffect(() => {
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   function renderItem({ item, index }: ListRenderItemInfo<Session>): ReactElement {
     const month = monthOf(item.localDate);
@@ -50,7 +53,8 @@ export function HistoryScreen({
         ref={list}
         data={sessions}
         renderItem={renderItem}
-        initialNumToRender={7}
+        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+        initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={[pageStyles.content, styles.list]}
         ListHeaderComponent={

@@ -1,8 +1,6 @@
 /** What a stored record must look like to be loaded. */
 
 import {
-  ACTIVITIES,
-  MOODS,
   PLANS,
   SESSION_LENGTHS,
   SOUNDS,
@@ -10,12 +8,12 @@ import {
   WEEKLY_GOALS,
   type CachedEntitlement,
   type MilestoneAward,
-  type Session,
   type Settings,
   type StreakFreeze,
 } from '@morning/rules';
 // The other entry points of zod add five times as much bytecode.
 import { z } from 'zod/v3';
+import { isDay, isInstant } from './sessionGuard';
 
 function oneOf<Value>(values: readonly Value[]): z.ZodType<Value> {
   return z.custom<Value>((value) => values.includes(value as Value));
@@ -25,22 +23,8 @@ function idIn<Id>(catalog: readonly { id: Id }[]): z.ZodType<Id> {
   return oneOf(catalog.map(({ id }) => id));
 }
 
-const day = z.string().date();
-const instant = z.string().datetime({ offset: true });
-
-export const sessionSchema: z.ZodType<Session> = z.object({
-  id: z.string().min(1),
-  startedAt: instant,
-  plannedMinutes: oneOf(SESSION_LENGTHS),
-  endedAt: instant.nullable(),
-  status: z.enum(['running', 'completed', 'abandoned']),
-  localDate: day,
-  soundId: idIn(SOUNDS),
-  mood: idIn(MOODS).nullable(),
-  activities: z.array(idIn(ACTIVITIES)),
-  note: z.string(),
-  updatedAt: instant,
-});
+const day = z.custom<string>(isDay);
+const instant = z.custom<string>(isInstant);
 
 export const freezeSchema: z.ZodType<StreakFreeze> = z.object({
   id: z.string(),

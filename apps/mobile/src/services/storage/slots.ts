@@ -3,13 +3,8 @@
 import type { CachedEntitlement, Month, Session, Settings } from '@morning/rules';
 import { decodeFields, decodeList, matches } from './decode';
 import { ENTITLEMENT_KEY, PREFIX, SESSIONS_PREFIX } from './keys';
-import {
-  awardSchema,
-  entitlementSchema,
-  freezeSchema,
-  sessionSchema,
-  settingSchemas,
-} from './schemas';
+import { awardSchema, entitlementSchema, freezeSchema, settingSchemas } from './schemas';
+import { isSession } from './sessionGuard';
 import type { RecordSlot, Slot, StoredRecords } from './storage.types';
 
 type Behaviour<Value> = Omit<Slot<Value>, 'key'>;
@@ -46,7 +41,6 @@ function fieldSlot<Name extends keyof StoredRecords>(
   };
 }
 
-const isSession = matches(sessionSchema);
 const isEntitlement = matches(entitlementSchema);
 
 export function monthSlot(month: Month): RecordSlot<Session[]> {

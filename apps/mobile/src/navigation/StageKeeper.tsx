@@ -1,0 +1,31 @@
+/** Keeps a running session, or else an owed check-in, on top of the stack while it lasts. */
+
+import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { useStage, type Stage } from '../hooks/useStage';
+
+function isStage(name: string): boolean {
+  return name === 'Session' || name === 'CheckIn';
+}
+
+export function withStage<Route extends { name: string }>(
+  routes: readonly Route[],
+  stage: Stage,
+): { index: number; routes: (Route | { name: string })[] } {
+  const staged = [
+    ...routes.filter(({ name }) => !isStage(name)),
+    ...(stage ? [{ name: stage }] : []),
+  ];
+  return { index: staged.length - 1, routes: staged };
+}
+
+export function StageKeeper(): null {
+  const navigation = useNavigation();
+  const stage = useStage();
+  useLayoutEffect(() => {
+    const state = navigation.getState() as NavigationState | undefined;
+    if (!state || state.routes.find(({ name }) => isStage(name))?.name === stage) return;
+    navigation.dispatch(CommonActions.reset({ ...state, ...withStage(state.routes, stage) }));
+  }, [navigation, stage]);
+  return null;
+}
