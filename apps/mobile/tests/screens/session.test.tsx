@@ -1,0 +1,93 @@
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { DAY, MINUTE, runEnding } from '../../../../testing/histories';
+import {
+  control,
+  expectStreaks,
+  expectText,
+  goTo,
+  open,
+  phone,
+  press,
+  relaunch,
+  runToZero,
+  setAppState,
+  skip,
+  start,
+  tap,
+  wait,
+} from '../support/phone';
+
+test('60 minutes, locked for 20, leaves 40:00', async () => {
+  await open();
+  await start();
+  await setAppState('background');
+  skip(20 * MINUTE);
+  await setAppState('active');
+  expectText('40:00');
+});
+
+test('with timers frozen the sound stops at zero, and a late return does not chime', async () => {
+  await open();
+  await start();
+  await setAppState('background');
+  skip(60 * MINUTE);
+  await act(async () => phone.speaker.pulse());
+  expect(phone.speaker.audible).toEqual([]);
+  skip(4 * MINUTE);
+  await setAppState('active');
+  await wait(2000);
+  expectText('How was your morning?');
+  expect(phone.speaker.sounds.map(({ name }) => name)).toEqual(['rain']);
+});
+
+test('a call stops the sound and not the timer, and only a tap resumes it', async () => {
+  await open();
+  await start();
+  act(() => phone.speaker.interrupt());
+  skip(10 * MINUTE);
+  await setAppState('active');
+  expectText('50:00');
+  expect(phone.speaker.audible).toEqual([]);
+  await tap('Play Rain');
+  expect(phone.speaker.audible).toEqual(['rain']);
+});
+
+test('mute survives a kill and spares the chime', async () => {
+  await open();
+  await start();
+  await tap('Mute Rain');
+  await relaunch(60 * MINUTE - 2000);
+  expect(phone.speaker.audible).toEqual([]);
+  await wait(2500);
+  expect(phone.speaker.audible).toEqual(['chime']);
+});
+
+test('End early confirmed after zero completes the session', async () => {
+  await open();
+  await start();
+  await tap('End early');
+  skip(61 * MINUTE);
+  await tap('End session');
+  expectText('How was your morning?');
+});
+
+test('left open overnight, Home moves on', async () => {
+  await open({ sessions: runEnding('2027-01-05', 2) });
+  skip(DAY);
+  await wait(MINUTE);
+  expectText('Thursday, 7 January');
+  expectStreaks(0, 2);
+});
+
+test('only an iPhone offers to follow the silent switch, in a mode that iOS accepts', async () => {
+  const isIphone = Platform.OS === 'ios';
+  await open();
+  await goTo('Settings');
+  expect(screen.getAllByRole('switch')).toHaveLength(isIphone ? 2 : 1);
+  if (isIphone) await press(control('switch', /^Follow silent switch/));
+  await goTo('Home');
+  await runToZero();
+  expect(phone.speaker.audible).toEqual(['chime']);
+  expect(phone.speaker.mode.staysActiveInBackground).toBe(!isIphone);
+});

@@ -1,0 +1,101 @@
+/** A phone with the app on it: launches, kills, time, and the user's taps. */
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { MINUTE, storageEntries, TODAY, type Seed } from '../../../../testing/histories';
+import { Speaker } from './audioDouble';
+import { Disk } from './storageDouble';
+
+export const phone = { disk: new Disk(), speaker: new Speaker() };
+const stateListeners = new Set<(state: AppStateStatus) => void>();
+
+export function wait(ms = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Moves the clock without running a timer, as when the app is frozen or not running. */
+export function skip(ms: number) {
+  jest.setSystemTime(Date.now() + ms);
+}
+
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  act(() => [...stateListeners].forEach((listener) => listener(state)));
+  await wait();
+}
+
+async function launch() {
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
+    if (type === 'change') stateListeners.add(listener);
+    return { remove: () => stateListeners.delete(listener) };
+  });
+  phone.speaker = new Speaker();
+  const storage = phone.disk.connect();
+  jest.doMock('@react-native-async-storage/async-storage', () => storage);
+  jest.doMock('expo-av', () => phone.speaker.module());
+  let App;
+  jest.isolateModules(() => ({ App } = jest.requireActual('../../src/App')));
+  render(<App />);
+  await wait(50);
+}
+
+/** Installs the app and opens it at a time of day in the machine's own zone. */
+export async function open(seed: Seed = {}, time = `${TODAY}T06:05:00`, raw = {}) {
+  jest.useFakeTimers({ now: new Date(time), doNotFake: ['nextTick', 'queueMicrotask'] });
+  phone.disk = new Disk();
+  phone.disk.values = new Map(Object.entries({ ...storageEntries(seed), ...raw }));
+  await launch();
+}
+
+export async function relaunch(afterMs = 0) {
+  phone.disk.kill();
+  screen.unmount();
+  jest.clearAllTimers();
+  skip(afterMs);
+  await launch();
+}
+
+export const control = (role: string, name: string | RegExp) => screen.getByRole(role, { name });
+export const rows = () => screen.queryAllByTestId('session-row');
+
+export async function press(element) {
+  fireEvent.press(element);
+  await wait(50);
+}
+
+export const tap = (name: string | RegExp) => press(control('button', name));
+export const choose = (name: string | RegExp) => press(control('radio', name));
+export const tick = (name: string) => press(control('checkbox', name));
+export const goTo = (tab: string) => press(control(Platform.OS === 'ios' ? 'button' : 'tab', tab));
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait();
+}
+
+export async function start(minutes = 60) {
+  await choose(`${minutes} min`);
+  await tap('Start');
+}
+
+export async function runToZero(minutes = 60) {
+  await start(minutes);
+  skip(minutes * MINUTE - 2000);
+  await wait(2500);
+}
+
+export async function completeMorning(minutes = 60) {
+  await runToZero(minutes);
+  await choose('Calm');
+  await tap('Save');
+}
+
+export function expectText(text: string | RegExp) {
+  expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
+export function expectStreaks(current: number, best: number) {
+  expect(screen.getByLabelText(`Current streak: ${current}`)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Best streak: ${best}`)).toBeOnTheScreen();
+}
