@@ -1,0 +1,66 @@
+import { expect, test } from '@jest/globals';
+import { DAY } from '../../../testing/histories';
+import {
+  isLocked,
+  isUnverified,
+  settingsInForce,
+  SOUNDS,
+  STATS,
+  THEMES,
+  type CachedEntitlement,
+} from '../src';
+
+const PREMIUM: CachedEntitlement = {
+  premium: true,
+  plan: 'monthly',
+  expiresAt: '2020-02-01T06:00:00.000Z',
+  inTrial: false,
+  checkedAt: '2020-01-01T06:00:00.000Z',
+};
+const LAPSED = { ...PREMIUM, premium: false };
+
+test('the defaults are 60 minutes, five days, Lavender Dawn, Rain and the chime', () => {
+  expect(settingsInForce({}, null)).toMatchObject({
+    defaultMinutes: 60,
+    weeklyGoal: 5,
+    themeId: 'lavender-dawn',
+    soundId: 'rain',
+    chimeOn: true,
+  });
+});
+
+test('a free user has the dark themes, three sounds and Stats locked', () => {
+  const locked = [...THEMES, ...SOUNDS].filter((entry) => isLocked(entry, null));
+  expect(locked.map(({ label }) => label)).toEqual([
+    'Midnight',
+    'Rose Quartz',
+    'Deep Ocean',
+    'Forest',
+    'Ocean',
+    'Fireplace',
+  ]);
+  expect(isLocked(STATS, null)).toBe(true);
+});
+
+test('locked choices hold with premium and fall back on a lapse', () => {
+  const chosen = { themeId: 'midnight', soundId: 'forest', weeklyGoal: 3 } as const;
+  expect(settingsInForce(chosen, PREMIUM)).toMatchObject(chosen);
+  expect(settingsInForce(chosen, LAPSED)).toMatchObject({
+    themeId: 'lavender-dawn',
+    soundId: 'rain',
+    weeklyGoal: 3,
+  });
+});
+
+test('free choices stay on a lapse', () => {
+  const chosen = { themeId: 'sage-mist', soundId: null } as const;
+  expect(settingsInForce(chosen, LAPSED)).toMatchObject(chosen);
+});
+
+test('the cache is trusted for seven days, and premium stays as last known after that', () => {
+  const limit = Date.parse(PREMIUM.checkedAt) + 7 * DAY;
+  expect(isUnverified(PREMIUM, limit)).toBe(false);
+  expect(isUnverified(PREMIUM, limit + 1)).toBe(true);
+  expect(isUnverified(null, limit + 1)).toBe(false);
+  expect(isLocked(STATS, PREMIUM)).toBe(false);
+});
