@@ -22,7 +22,7 @@ export function FigureCard({ label, value }: FigureCardProps): ReactElement {
       <AppText variant="figure" tone="accent" maxFontSizeMultiplier={1.4}>
         {value}
       </AppText>
-      <AppText variant="small" tone="muted" centered>
+      <AppText variant="small" tone="muted" centered maxFontSizeMultiplier={1.7}>
         {label}
       </AppText>
     </View>
