@@ -45,6 +45,20 @@ export class App {
     await this.page.goto('/');
   }
 
+  /** Leaves the app in the background, as a locked phone does, and returns to it. */
+  async leaveFor(ms: number): Promise<void> {
+    await this.setVisibility('hidden');
+    await this.page.clock.fastForward(ms);
+    await this.setVisibility('visible');
+  }
+
+  private setVisibility(state: DocumentVisibilityState): Promise<void> {
+    return this.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  }
+
   button(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }
@@ -69,21 +83,36 @@ export class App {
     return this.page.getByTestId('session-row');
   }
 
+  get timer(): Locator {
+    return this.page.getByRole('timer');
+  }
+
+  /** The seven-day chart, when it gives this day these minutes. */
+  chartWith(day: string, minutes: number): Locator {
+    return this.page.getByRole('img', { name: `${day}: ${minutes} minutes` });
+  }
+
   async goTo(tab: string): Promise<void> {
     await this.page.getByRole('tab', { name: tab }).click();
+  }
+
+  /** Presses Tab until the control has the focus. */
+  async tabTo(control: Locator): Promise<void> {
+    await expect(async () => {
+      await this.page.keyboard.press('Tab');
+      expect(await control.evaluate((element) => element.matches(':focus'))).toBe(true);
+    }).toPass({ intervals: [10], timeout: 10_000 });
   }
 
   async start(minutes = 60): Promise<void> {
     await this.radio(`${minutes} min`).click();
     await this.button('Start').click();
-    await this.page.getByRole('timer').waitFor();
+    await this.timer.waitFor();
   }
 
   /** Lets the running session reach zero with the screen open. */
   async runOut(): Promise<void> {
-    const [minutes = 0, seconds = 0] = (await this.page.getByRole('timer').innerText())
-      .split(':')
-      .map(Number);
+    const [minutes = 0, seconds = 0] = (await this.timer.innerText()).split(':').map(Number);
     await this.page.clock.fastForward(minutes * MINUTE + (seconds - 2) * 1000);
     await this.page.clock.runFor(2000);
     await this.text('How was your morning?').waitFor();
@@ -99,6 +128,11 @@ export class App {
   async expectStreaks(current: number, best: number): Promise<void> {
     await expect(this.page.getByLabel(`Current streak: ${current}`, { exact: true })).toBeVisible();
     await expect(this.page.getByLabel(`Best streak: ${best}`, { exact: true })).toBeVisible();
+  }
+
+  /** The sounds that began to play since the app was opened. */
+  played(): Promise<(string | undefined)[]> {
+    return this.page.evaluate(() => window.played.map((media) => media.dataset.name));
   }
 
   /** The sounds that are audibly playing now. */

@@ -1,0 +1,79 @@
+/** The app serves screen readers, keyboards, small phones and large text. */
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { runEnding } from '../testing/histories';
+import { expect, test } from './support/app';
+import { doubleText, overflowing } from './support/layout';
+import { tour, TOUR_TIME, yearOfHistory } from './support/tour';
+
+const SEEDS = {
+  'a fresh install in a light theme': {},
+  'a year of history in a light theme': yearOfHistory('lavender-dawn'),
+  'a year of history in a dark theme': yearOfHistory('midnight'),
+};
+
+for (const [name, seed] of Object.entries(SEEDS)) {
+  test(`axe finds nothing on ${name}`, async ({ app, page }) => {
+    test.slow();
+    await app.open(seed, TOUR_TIME);
+    await tour(app, async (screen) => {
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
+      expect.soft(found, screen).toEqual([]);
+    });
+  });
+}
+
+test.describe('at 320 by 568', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  for (const size of ['normal', 'doubled']) {
+    test(`nothing overflows sideways with ${size} text`, async ({ app, page }) => {
+      await app.open(yearOfHistory('midnight'), TOUR_TIME);
+      await tour(app, async (screen) => {
+        if (size === 'doubled') await doubleText(page);
+        expect.soft(await overflowing(page), screen).toEqual([]);
+      });
+    });
+  }
+});
+
+test.describe('at 360 by 640', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('Start needs no scrolling', async ({ app }) => {
+    await app.open(yearOfHistory('midnight'), TOUR_TIME);
+    await expect(app.button('Start')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('the moods, the activities and Save need no scrolling at 390 by 844', async ({ app }) => {
+  await app.open({ sessions: runEnding('2027-01-05', 1, { activities: ['stretched', 'read'] }) });
+  await app.start();
+  await app.runOut();
+  const controls = [
+    ...['Calm', 'Focused', 'Energized'].map((mood) => app.radio(mood)),
+    ...['Stretched', 'Meditated', 'Read', 'Walked', 'Breathed'].map((name) => app.checkbox(name)),
+    app.button('Save'),
+  ];
+  for (const control of controls) await expect(control).toBeInViewport({ ratio: 1 });
+});
+
+test('a check-in can be made by keyboard alone', async ({ app, page }) => {
+  await app.open();
+  await app.start();
+  await app.runOut();
+
+  await app.tabTo(app.radio('Calm'));
+  await page.keyboard.press('ArrowRight');
+  await app.tabTo(app.checkbox('Read'));
+  await page.keyboard.press('Space');
+  await app.tabTo(app.note);
+  await page.keyboard.type('No mouse today');
+  await app.tabTo(app.button('Save'));
+  await page.keyboard.press('Enter');
+
+  await expect(app.text('Saved: Focused · Read')).toBeVisible();
+  await app.goTo('History');
+  await expect(app.rows).toContainText('No mouse today');
+});

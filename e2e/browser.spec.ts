@@ -1,0 +1,66 @@
+/** Second tabs, double clicks, scroll positions and dimming. */
+
+import { runEnding, TODAY } from '../testing/histories';
+import { App, expect, test } from './support/app';
+
+test("two tabs keep each other's sessions", async ({ app, context }) => {
+  await app.open();
+  const other = new App(await context.newPage());
+  await other.page.goto('/');
+  await other.expectStreaks(0, 0);
+
+  for (const [tab, minutes] of [
+    [app, 45],
+    [other, 90],
+  ] as const) {
+    await tab.page.bringToFront();
+    await tab.completeMorning(minutes);
+    await tab.expectStreaks(1, 1);
+  }
+
+  await app.relaunch();
+  await app.goTo('History');
+  await expect(app.rows).toHaveText([/90 min · Calm/, /45 min · Calm/]);
+});
+
+test('a double click on Save stays on Home', async ({ app, page }) => {
+  await app.open();
+  await app.start();
+  await app.runOut();
+  await app.radio('Calm').click();
+  await app.button('Save').dblclick({ delay: 40 });
+  await expect(app.text('Saved: Calm')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await app.expectStreaks(1, 1);
+});
+
+test('History keeps its place and its filter after an edit', async ({ app }) => {
+  const sessions = runEnding('2027-01-05', 30, { activities: ['read'] });
+  await app.open({ sessions }, `${TODAY}T08:00Z`);
+  await app.goTo('History');
+  await app.radio('Read').click();
+  const row = app.button(/^Sunday, 27 December 2026/);
+  await row.scrollIntoViewIfNeeded();
+  await expect(app.radio('Read')).not.toBeInViewport();
+  const place = await row.boundingBox();
+
+  await row.click();
+  await app.radio('Focused').click();
+  await app.button('Save').click();
+
+  await expect(row).toContainText('Focused');
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+  await expect(app.radio('Read')).toBeChecked();
+});
+
+test('Session dims after 30 seconds, and a touch brightens it', async ({ app, page }) => {
+  await app.open();
+  await app.start();
+  const bright = await app.timer.evaluate((timer) => getComputedStyle(timer).color);
+  await page.clock.fastForward(20_000);
+  await expect(app.timer).toHaveCSS('color', bright);
+  await page.clock.fastForward(10_000);
+  await expect(app.timer).not.toHaveCSS('color', bright, { timeout: 2000 });
+  await app.timer.click();
+  await expect(app.timer).toHaveCSS('color', bright);
+});
