@@ -1,15 +1,19 @@
-/** Takes over Android's Back button while a screen is showing. */
+/** Takes over Android's Back button on a screen that only the records may close. */
 
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+// Not a BackHandler: at launch the navigator registers its own later, and would be asked first.
 export function useAndroidBack(onBack: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        // The app's own exit is a reset.
+        if (event.data.action.type === 'RESET') return;
+        event.preventDefault();
+        onBack();
+      }),
+    [navigation, onBack],
+  );
 }

@@ -51,8 +51,10 @@ export async function open(seed: Seed = {}, time = `${TODAY}T06:05:00`, raw = {}
 export async function relaunch(afterMs = 0) {
   phone.disk.kill();
   screen.unmount();
+  // Clearing the timers also rewinds the fake clock.
+  const later = Date.now() + afterMs;
   jest.clearAllTimers();
-  skip(afterMs);
+  jest.setSystemTime(later);
   await launch();
 }
 
