@@ -1,5 +1,6 @@
 /** The screen that the records call for, if any, whatever the user was looking at. */
 
+import { useEffect } from 'react';
 import {
   selectCheckIn,
   selectRunning,
@@ -18,6 +19,13 @@ export function currentStage(): Stage {
   return selectStage(useRecordStore.getState());
 }
 
-export function useStage(): Stage {
-  return useRecordStore(selectStage);
+/** Calls back inside the store's own update, so that one render shows both changes. */
+export function useStageChange(onChange: (stage: Stage) => void): void {
+  useEffect(
+    () =>
+      useRecordStore.subscribe((state, before) => {
+        if (selectStage(state) !== selectStage(before)) onChange(selectStage(state));
+      }),
+    [onChange],
+  );
 }

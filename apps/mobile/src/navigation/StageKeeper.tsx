@@ -1,8 +1,8 @@
 /** Keeps a running session, or else an owed check-in, on top of the stack while it lasts. */
 
 import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
-import { useStage, type Stage } from '../hooks/useStage';
+import { useCallback, useEffect } from 'react';
+import { currentStage, useStageChange, type Stage } from '../hooks/useStage';
 
 function isStage(name: string): boolean {
   return name === 'Session' || name === 'CheckIn';
@@ -21,11 +21,16 @@ export function withStage<Route extends { name: string }>(
 
 export function StageKeeper(): null {
   const navigation = useNavigation();
-  const stage = useStage();
-  useLayoutEffect(() => {
-    const state = navigation.getState() as NavigationState | undefined;
-    if (!state || state.routes.find(({ name }) => isStage(name))?.name === stage) return;
-    navigation.dispatch(CommonActions.reset({ ...state, ...withStage(state.routes, stage) }));
-  }, [navigation, stage]);
+  const show = useCallback(
+    (stage: Stage) => {
+      const state = navigation.getState() as NavigationState | undefined;
+      if (!state || state.routes.find(({ name }) => isStage(name))?.name === stage) return;
+      navigation.dispatch(CommonActions.reset({ ...state, ...withStage(state.routes, stage) }));
+    },
+    [navigation],
+  );
+  useStageChange(show);
+  // The stage may have moved on between the first render and the subscription.
+  useEffect(() => show(currentStage()), [show]);
   return null;
 }

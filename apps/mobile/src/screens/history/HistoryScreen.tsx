@@ -55,7 +55,7 @@ export function HistoryScreen({
         renderItem={renderItem}
         onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
         initialNumToRender={6}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[pageStyles.content, styles.list]}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -1,6 +1,6 @@
 /** Home: start a morning, and see how the mornings are going. */
 
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -15,31 +15,49 @@ import { SevenDayChart } from '../../components/home/SevenDayChart';
 import { StartCard } from '../../components/home/StartCard';
 import { WeekCard } from '../../components/home/WeekCard';
 import { dateText } from '../../constants/wording';
-import { useGreeting, useProgress } from '../../hooks/useHome';
+import { useGreeting, useProgress, type Progress } from '../../hooks/useHome';
 import { useToday } from '../../hooks/useRecords';
 
+const ProgressCards = memo(function ProgressCards({
+  isEmpty,
+  streak,
+  bestStreak,
+  week,
+  chart,
+}: Progress): ReactElement {
+  return (
+    <>
+      <View style={layout.wrap}>
+        <FigureCard label="Current streak" value={streak} />
+        <FigureCard label="Best streak" value={bestStreak} />
+      </View>
+      <WeekCard {...week} />
+      <Card>
+        <Heading>Last 7 days</Heading>
+        <SevenDayChart days={chart} />
+        {isEmpty && (
+          <AppText tone="muted" centered>
+            Your first morning starts here.
+          </AppText>
+        )}
+      </Card>
+    </>
+  );
+});
+
+/** Subscribes apart from the rest, so that starting a session does not redraw Home first. */
+function LiveProgress(): ReactElement {
+  return <ProgressCards {...useProgress()} />;
+}
+
 export function HomeScreen(): ReactElement {
-  const { isEmpty, streak, bestStreak, week, chart } = useProgress();
   return (
     <Screen hasGradient>
       <Page title={useGreeting()} subtitle={dateText(useToday(), 'long')}>
         <StartCard />
         <ReadNotices />
         <FreezeNews />
-        <View style={layout.wrap}>
-          <FigureCard label="Current streak" value={streak} />
-          <FigureCard label="Best streak" value={bestStreak} />
-        </View>
-        <WeekCard {...week} />
-        <Card>
-          <Heading>Last 7 days</Heading>
-          <SevenDayChart days={chart} />
-          {isEmpty && (
-            <AppText tone="muted" centered>
-              Your first morning starts here.
-            </AppText>
-          )}
-        </Card>
+        <LiveProgress />
       </Page>
     </Screen>
   );
