@@ -12,10 +12,15 @@ interface NoteFieldProps extends Pick<TextInputProps, 'onChangeText' | 'onFocus'
   value: string;
 }
 
+// `toLocaleString` would build an Intl formatter on every keystroke.
+function grouped(count: number): string {
+  return String(count).replace(/\B(?=\d{3}$)/, ',');
+}
+
 export function NoteField(props: NoteFieldProps): ReactElement {
   const { length } = props.value;
   const warning = length >= NOTE_LIMIT ? 'Limit reached' : '';
-  const count = `${length.toLocaleString('en-US')} / ${NOTE_LIMIT.toLocaleString('en-US')}`;
+  const count = `${grouped(length)} / ${grouped(NOTE_LIMIT)}`;
   useAnnouncement(warning);
   return (
     <View style={styles.box}>

@@ -11,8 +11,8 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 
 const MAX_RING_SIZE = 280;
-// About a pixel a step.
-const RING_STEPS = 720;
+// A degree a step: finer ones cost a repaint each, and cannot be seen.
+const RING_STEPS = 360;
 
 interface CountdownProps {
   session: Session;
@@ -37,6 +37,10 @@ const Ring = memo(function Ring({ size, step }: { size: number; step: number }):
   );
 });
 
+const EndTime = memo(function EndTime({ endsAt }: { endsAt: string }): ReactElement {
+  return <AppText tone="muted" maxFontSizeMultiplier={1.5}>{`Ends at ${endsAt}`}</AppText>;
+});
+
 function padded(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -56,7 +60,7 @@ export function Countdown({ session, endsAt }: CountdownProps): ReactElement {
       >
         {`${padded(Math.floor(seconds / 60))}:${padded(seconds % 60)}`}
       </AppText>
-      <AppText tone="muted" maxFontSizeMultiplier={1.5}>{`Ends at ${endsAt}`}</AppText>
+      <EndTime endsAt={endsAt} />
     </View>
   );
 }
