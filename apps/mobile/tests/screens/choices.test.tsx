@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { sessionOn, TODAY } from '../../../../testing/histories';
+import {
+  choose,
+  completeMorning,
+  control,
+  expectStreaks,
+  expectText,
+  goTo,
+  open,
+  phone,
+  press,
+  relaunch,
+  rows,
+  runToZero,
+  tap,
+  tick,
+  wait,
+} from '../support/phone';
+
+test('a chip changes only the next session, and the default length is kept', async () => {
+  await open();
+  await completeMorning(90);
+  expect(control('radio', '60 min')).toBeChecked();
+  await goTo('Settings');
+  await choose('45 min');
+  await relaunch();
+  expect(control('radio', '45 min')).toBeChecked();
+});
+
+test('with No sound and the chime off, a morning is silent', async () => {
+  await open();
+  await tap('Sound: Rain');
+  await choose('No sound');
+  await goTo('Settings');
+  await press(control('switch', 'Chime at the end'));
+  await relaunch();
+  await runToZero();
+  expectText('How was your morning?');
+  expect(phone.speaker.sounds).toEqual([]);
+});
+
+test('a repeated tap on Start starts one session', async () => {
+  await open();
+  const start = control('button', 'Start');
+  fireEvent.press(start);
+  fireEvent.press(start);
+  await wait(50);
+  expect(JSON.parse(phone.disk.values.get('morning:sessions:2027-01')!)).toHaveLength(1);
+});
+
+test('a locked sound on Home opens the Paywall, and is applied once bought', async () => {
+  await open();
+  await tap('Sound: Rain');
+  await choose('Ocean, locked');
+  expectText(/charges no money/);
+  await tap('Restore');
+  expectText('There is no purchase to restore.');
+  await tap('Buy');
+  expect(control('button', 'Sound: Ocean')).toBeOnTheScreen();
+});
+
+test('the free Stats sample is hidden from screen readers', async () => {
+  await open();
+  await goTo('Stats');
+  expect(screen.queryByLabelText(/^Sessions: /)).toBeNull();
+  expect(screen.getByLabelText('Sessions: 21', { includeHiddenElements: true })).toBeTruthy();
+});
+
+test('an abandoned session can be edited, with no mood, and still does not count', async () => {
+  await open({ sessions: [sessionOn(TODAY, { status: 'abandoned', mood: 'calm' })] });
+  await goTo('History');
+  await press(rows()[0]);
+  await tap('Clear mood');
+  await tick('Breathed');
+  await tap('Save');
+  expect(rows()[0]).toHaveAccessibleName(
+    'Wednesday, 6 January 2027, Ended early · 12 of 60 minutes, Breathed',
+  );
+  await goTo('Home');
+  expectStreaks(0, 0);
+  expect(screen.queryByText('Your first morning starts here.')).toBeNull();
+});
