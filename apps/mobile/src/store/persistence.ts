@@ -71,6 +71,13 @@ export function applyThenSave(...changes: Change[]): void {
   void retryWrites();
 }
 
+/** Saved changes run again in the same write as an older one, so that it cannot undo them. */
+function repeatsAfter(older: Change, saved: readonly Change[]): Change[] {
+  return saved
+    .filter(({ slot }) => slot.key === older.slot.key)
+    .map(({ slot, apply }) => ({ slot, apply: (value) => apply(value) }));
+}
+
 /** Shows changes only once they are stored, for actions that tell the user "saved". */
 export function saveThenApply(...changes: Change[]): Promise<boolean> {
   return inTurn(async () => {
@@ -78,10 +85,7 @@ export function saveThenApply(...changes: Change[]): Promise<boolean> {
     await drainPending();
     if (!(await drain([...changes]))) return false;
     if (pending.length > 0) {
-      // They run again after the older writes, so that those cannot undo them.
-      pending.push(
-        ...changes.map(({ slot, apply }): Change => ({ slot, apply: (value) => apply(value) })),
-      );
+      pending = pending.flatMap((older) => [older, ...repeatsAfter(older, changes)]);
       void retryWrites();
     }
     applyToMemory(changes);

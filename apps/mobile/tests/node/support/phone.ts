@@ -1,0 +1,150 @@
+/** Runs the real stores and storage against a disk, a clock and a zone that a test controls. */
+
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import type { SessionLength, SessionLog } from '@morning/rules';
+import { setImmediate } from 'node:timers/promises';
+import { MINUTE } from '../../../../../testing/histories';
+import { Disk } from '../../support/storageDouble';
+
+export type App = typeof import('../../../src/store/checkInActions') &
+  typeof import('../../../src/store/lifecycle') &
+  typeof import('../../../src/store/persistence') &
+  typeof import('../../../src/store/purchaseStore') &
+  typeof import('../../../src/store/recordStore') &
+  typeof import('../../../src/store/reviewActions') &
+  typeof import('../../../src/store/sessionActions') &
+  typeof import('../../../src/store/settingsActions');
+
+const STORES = [
+  'checkInActions',
+  'lifecycle',
+  'persistence',
+  'purchaseStore',
+  'recordStore',
+  'reviewActions',
+  'sessionActions',
+  'settingsActions',
+];
+
+// The real libraries hold no state, and loading them once keeps a relaunch fast.
+for (const name of ['@morning/rules', 'zod/v3', 'zustand']) {
+  const library = jest.requireActual(name);
+  jest.doMock(name, () => library);
+}
+for (const name of ['chime', 'fireplace', 'forest', 'ocean', 'rain']) {
+  jest.doMock(`../../../assets/sounds/${name}.wav`, () => 1);
+}
+
+const resolved = async () => undefined;
+const sound = {
+  setOnPlaybackStatusUpdate: () => undefined,
+  setIsMutedAsync: resolved,
+  getStatusAsync: resolved,
+  playAsync: resolved,
+  unloadAsync: resolved,
+};
+jest.doMock('expo-av', () => ({
+  Audio: { setAudioModeAsync: resolved, Sound: { createAsync: async () => ({ sound }) } },
+  InterruptionModeAndroid: {},
+  InterruptionModeIOS: {},
+}));
+jest.doMock('expo-haptics', () => ({ impactAsync: resolved, ImpactFeedbackStyle: {} }));
+
+const SystemFormat = Intl.DateTimeFormat;
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function formatIn(timeZone: string, locale?: string, options?: Intl.DateTimeFormatOptions) {
+  const key = JSON.stringify([timeZone, locale, options]);
+  const format = formats.get(key) ?? new SystemFormat(locale, { ...options, timeZone });
+  formats.set(key, format);
+  return format;
+}
+
+beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
+afterEach(() => {
+  Intl.DateTimeFormat = SystemFormat;
+  jest.useRealTimers();
+});
+
+/** Lets every write finish that is going to. */
+export const settle = () => setImmediate();
+
+export class Phone {
+  disk = new Disk();
+  zone = 'UTC';
+  app!: App;
+  private ids = 0;
+  private onAppState: (state: string) => void = () => undefined;
+
+  constructor(time: string, entries: Record<string, string> = {}) {
+    jest.setSystemTime(Date.parse(time));
+    this.disk.values = new Map(Object.entries(entries));
+    const zone = () => this.zone;
+    Intl.DateTimeFormat = function (locale?: string, options?: Intl.DateTimeFormatOptions) {
+      return formatIn(zone(), locale, options);
+    } as typeof Intl.DateTimeFormat;
+  }
+
+  get state() {
+    return this.app.useRecordStore.getState();
+  }
+
+  get sessions() {
+    return this.app.selectSessions(this.state);
+  }
+
+  get today() {
+    return formatIn(this.zone, 'sv-SE').format(Date.now());
+  }
+
+  /** Moves the wall clock, either way, without running timers. */
+  pass(ms: number) {
+    jest.setSystemTime(Date.now() + ms);
+  }
+
+  /** Kills the app if it is running, and starts a new process. */
+  async launch() {
+    // Clearing the old process's timers also resets the clock.
+    const time = Date.now();
+    jest.clearAllTimers();
+    jest.setSystemTime(time);
+    const storage = this.disk.connect();
+    jest.doMock('@react-native-async-storage/async-storage', () => storage);
+    jest.doMock('expo-crypto', () => ({ randomUUID: () => `id-${(this.ids += 1)}` }));
+    jest.doMock('react-native', () => ({
+      AppState: {
+        currentState: 'active',
+        addEventListener: (_event: string, listener: (state: string) => void) => {
+          this.onAppState = listener;
+          return { remove: () => undefined };
+        },
+      },
+      Platform: { OS: 'android', select: () => undefined },
+    }));
+    jest.isolateModules(() => {
+      const stores = STORES.map((name) => jest.requireActual(`../../../src/store/${name}`));
+      this.app = Object.assign({}, ...stores);
+    });
+    this.app.startApp();
+    await settle();
+  }
+
+  async foreground() {
+    this.onAppState('active');
+    await settle();
+  }
+
+  /** Runs a session to zero, which leaves its check-in owed. */
+  async complete(minutes: SessionLength = 60) {
+    this.app.startSession(minutes);
+    await settle();
+    this.pass(minutes * MINUTE);
+    await this.foreground();
+  }
+
+  async recordMorning(log: SessionLog, minutes: SessionLength = 60) {
+    await this.complete(minutes);
+    this.app.editDraft(() => log);
+    return this.app.closeCheckIn('save');
+  }
+}
