@@ -1,0 +1,221 @@
+/** A seeded year of use on a phone that kills the app and fails its writes at random. */
+
+import { expect } from '@jest/globals';
+import {
+  ACTIVITIES,
+  isRunning,
+  MOODS,
+  SESSION_LENGTHS,
+  streaksOf,
+  type Session,
+  type SessionLog,
+} from '@morning/rules';
+import { seededRandom } from '../../../../../scripts/sounds/signal';
+import { DAY, MINUTE } from '../../../../../testing/histories';
+import { Ledger, logFact } from './ledger';
+import { Phone, settle } from './phone';
+import { expectedAtLaunch } from './reference';
+
+const START = '2027-01-01T06:00:00.000Z';
+const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'];
+
+export const newTally = () => ({
+  kills: 0,
+  failedWrites: 0,
+  launches: 0,
+  checkIns: 0,
+  earlyEnds: 0,
+  edits: 0,
+  deletions: 0,
+  purchases: 0,
+  lapses: 0,
+  freezes: 0,
+  awards: 0,
+});
+
+export class Year {
+  private phone = new Phone(START);
+  private ledger = new Ledger();
+  private random;
+  private failuresAhead = 0;
+  private paidUntil = 0;
+  private wasPremium = false;
+
+  constructor(
+    private seed: number,
+    private tally: ReturnType<typeof newTally>,
+  ) {
+    this.random = seededRandom(seed * 7919);
+    this.phone.disk.beforeWrite = () => this.nextWrite();
+  }
+
+  async live() {
+    await this.relaunch();
+    for (let day = 0; day < 365; day += 1) {
+      if (this.chance(0.02)) day += this.pick([1, 2, 5]);
+      const hour = this.chance(0.1) ? 16.7 : this.random(0, 3);
+      this.phone.pass(Date.parse(START) + day * DAY + Math.round(hour * 60) * MINUTE - Date.now());
+      if (this.chance(0.04)) this.phone.zone = this.pick(ZONES);
+      if (this.chance(0.03)) this.phone.pass(this.pick([-3, -1, 2]) * DAY);
+      await this.open();
+      await this.checkIn();
+      if (this.chance(0.88)) await this.morning();
+      if (this.chance(0.25)) await this.correct();
+      if (this.chance(0.05)) await this.buy();
+    }
+    await this.relaunch();
+    this.tally.freezes += this.phone.state.records.freezes.length;
+    this.tally.awards += this.phone.state.records.awards.length;
+  }
+
+  private chance(odds: number) {
+    return this.random(0, 1) < odds;
+  }
+
+  private pick<Item>(items: readonly Item[]) {
+    return items[Math.floor(this.random(0, items.length))] as Item;
+  }
+
+  private anyLog(): SessionLog {
+    return {
+      mood: this.pick(MOODS).id,
+      activities: ACTIVITIES.filter(() => this.chance(0.4)).map(({ id }) => id),
+      note: `朝 ${this.random(0, 1)}`,
+    };
+  }
+
+  /** Failures come in runs, so that changes queue up behind them. */
+  private nextWrite() {
+    if (this.failuresAhead === 0 && this.chance(0.08)) this.failuresAhead = this.pick([1, 2, 4, 7]);
+    if (this.failuresAhead > 0) {
+      this.failuresAhead -= 1;
+      this.tally.failedWrites += 1;
+      return 'fail';
+    }
+    if (!this.chance(0.08)) return 'ok';
+    this.tally.kills += 1;
+    return 'kill';
+  }
+
+  private audit() {
+    const { state, disk, sessions, today } = this.phone;
+    const broken = this.ledger.audit(state.records, !state.hasUnsavedChanges && !disk.isKilled);
+    if (sessions.filter(isRunning).length > 1) broken.push('two sessions are running');
+    expect(broken.map((text) => `Seed ${this.seed}, ${today}: ${text}`)).toEqual([]);
+  }
+
+  /** However often a launch is killed, it must end as the first would have. */
+  private async relaunch() {
+    const { phone, seed } = this;
+    const { today } = phone;
+    const expected = expectedAtLaunch(phone.disk.values, Date.now(), today);
+    do {
+      this.tally.launches += 1;
+      await phone.launch();
+      this.audit();
+      const { freezes, awards, settings } = phone.state.records;
+      expect({
+        seed,
+        today: phone.state.today,
+        streak: streaksOf(phone.sessions, freezes, today).current,
+        best: settings.bestStreak ?? 0,
+        frozen: freezes.map(({ coveredDate }) => coveredDate).sort(),
+        awards: awards.map(({ hours }) => hours).sort((a, b) => a - b),
+      }).toEqual({ seed, today, ...expected });
+    } while (phone.disk.isKilled);
+
+    const isPremium = phone.state.records.entitlement?.premium ?? false;
+    if (Date.now() < this.paidUntil) expect(isPremium).toBe(true);
+    if (this.wasPremium && !isPremium) this.tally.lapses += 1;
+    this.wasPremium = isPremium;
+  }
+
+  /** Waits for an action to finish or be killed. `onReply` hears what the user would be told. */
+  private async act<Reply>(action: Promise<Reply> | void, onReply?: (reply: Reply) => void) {
+    if (action) void action.then(onReply);
+    await settle();
+    if (this.phone.disk.isKilled || this.chance(0.04)) await this.relaunch();
+    else this.audit();
+  }
+
+  private open() {
+    return this.chance(0.25) ? this.relaunch() : this.act(this.phone.foreground());
+  }
+
+  private async morning() {
+    const { phone } = this;
+    const minutes = this.pick(SESSION_LENGTHS);
+    await this.act(phone.app.startSession(minutes));
+    if (this.chance(0.05)) phone.zone = this.pick(ZONES);
+    if (this.chance(0.03)) phone.pass(-120 * MINUTE);
+    if (this.chance(0.1)) {
+      phone.pass(12 * MINUTE);
+      this.tally.earlyEnds += 1;
+      await this.act(phone.app.endSessionEarly());
+    } else if (this.chance(0.95)) {
+      phone.pass(minutes * MINUTE);
+      await this.open();
+      await this.checkIn();
+    }
+  }
+
+  private async checkIn() {
+    const { phone, ledger } = this;
+    const owed = () => phone.app.selectCheckIn(phone.state);
+    for (let first = owed(); first; first = owed()) {
+      const typed = this.anyLog();
+      ledger.allow(`draft ${first.id}`, logFact(typed));
+      await this.act(phone.app.editDraft(() => typed));
+
+      const draft = owed();
+      if (!draft) return;
+      const how = this.chance(0.8) ? 'save' : 'skip';
+      const log = logFact({ ...draft, mood: how === 'save' ? draft.mood : null });
+      ledger.allow(`log ${draft.id}`, log);
+      ledger.allow(`draft ${draft.id}`, undefined);
+      await this.act(phone.app.closeCheckIn(how), (reply) => {
+        if (typeof reply === 'string') return;
+        this.tally.checkIns += 1;
+        ledger.promise(`log ${draft.id}`, log);
+        ledger.promise(`draft ${draft.id}`, undefined);
+      });
+    }
+  }
+
+  private async correct() {
+    const { sessions, state } = this.phone;
+    const session = this.pick(this.chance(0.7) ? sessions.slice(0, 2) : sessions);
+    if (!session || isRunning(session) || state.records.checkIns.length > 0) return;
+    await (this.chance(0.7) ? this.edit(session) : this.remove(session));
+  }
+
+  private edit(session: Session) {
+    const log = this.anyLog();
+    this.ledger.allow(`log ${session.id}`, logFact(log));
+    return this.act(this.phone.app.editSession(session, log), (isSaved) => {
+      if (!isSaved) return;
+      this.tally.edits += 1;
+      this.ledger.promise(`log ${session.id}`, logFact(log));
+    });
+  }
+
+  private remove(session: Session) {
+    const names = ['start', 'end', 'log'].map((part) => `${part} ${session.id}`);
+    for (const name of names) this.ledger.allow(name, undefined);
+    return this.act(this.phone.app.deleteSession(session), (isSaved) => {
+      if (!isSaved) return;
+      this.tally.deletions += 1;
+      for (const name of names) this.ledger.promise(name, undefined);
+    });
+  }
+
+  private async buy() {
+    if (this.phone.state.records.entitlement?.premium) return;
+    this.paidUntil = 0;
+    await this.act(this.phone.app.buyPlan('monthly'), (outcome) => {
+      if (outcome !== 'premium') return;
+      this.tally.purchases += 1;
+      this.paidUntil = Date.now() + 27 * DAY;
+    });
+  }
+}
