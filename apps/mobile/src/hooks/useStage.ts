@@ -1,6 +1,5 @@
 /** The screen that the records call for, if any, whatever the user was looking at. */
 
-import { useEffect } from 'react';
 import {
   selectCheckIn,
   selectRunning,
@@ -19,13 +18,10 @@ export function currentStage(): Stage {
   return selectStage(useRecordStore.getState());
 }
 
-/** Calls back inside the store's own update, so that one render shows both changes. */
-export function useStageChange(onChange: (stage: Stage) => void): void {
-  useEffect(
-    () =>
-      useRecordStore.subscribe((state, before) => {
-        if (selectStage(state) !== selectStage(before)) onChange(selectStage(state));
-      }),
-    [onChange],
-  );
+/** Calls back now, and then inside the store's own update, so that one render shows both changes. */
+export function watchStage(onStage: (stage: Stage) => void): () => void {
+  onStage(currentStage());
+  return useRecordStore.subscribe((state, before) => {
+    if (selectStage(state) !== selectStage(before)) onStage(selectStage(state));
+  });
 }

@@ -11,7 +11,7 @@ import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { SessionDetailScreen } from '../screens/history/SessionDetailScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { SessionScreen } from '../screens/session/SessionScreen';
-import { StageKeeper, withStage } from './StageKeeper';
+import { useStageOnTop, withStage } from './stageRoutes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -25,9 +25,15 @@ const CLEAR_THEME = {
 // These go blank when their record goes, so they leave at once, and never by a swipe.
 const STAGE_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
 
+function StackFoot(): ReactElement {
+  useStageOnTop();
+  return <TabNavigator />;
+}
+
 export const RootNavigator = memo(function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [initialState] = useState(() => withStage([{ name: 'Tabs' }], currentStage()));
+
   return (
     <NavigationContainer
       theme={CLEAR_THEME}
@@ -42,13 +48,12 @@ export const RootNavigator = memo(function RootNavigator(): ReactElement {
           ...(isMotionReduced && { animation: 'none' }),
         }}
       >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tabs" component={StackFoot} />
         <Stack.Screen name="Session" component={SessionScreen} options={STAGE_OPTIONS} />
         <Stack.Screen name="CheckIn" component={CheckInScreen} options={STAGE_OPTIONS} />
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
-      <StageKeeper />
     </NavigationContainer>
   );
 });
