@@ -11,8 +11,6 @@ import { endSessionEarly } from '../store/sessionActions';
 import { setSoundMuted, useIsSoundHalted } from '../store/soundStore';
 import { useSetting } from './useRecords';
 
-const SECOND_MS = 1000;
-
 interface RunningSession {
   session: Session;
   endsAt: string;
@@ -38,20 +36,16 @@ export function useRunningSession(): RunningSession | null {
   };
 }
 
-function secondsLeft(session: Session): number {
-  return Math.ceil(remainingMs(session, now()) / SECOND_MS);
-}
-
-/** Ticks on the session's own second, so that the last tick falls on zero. */
-export function useSecondsLeft(session: Session): number {
-  const [seconds, setSeconds] = useState(() => secondsLeft(session));
+/** The time left, rounded up to a whole step. Steps count from the deadline, so one falls on it. */
+export function useTimeLeft(session: Session, stepMs: number): number {
+  const [steps, setSteps] = useState(() => Math.ceil(remainingMs(session, now()) / stepMs));
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     function tick(): void {
       clearTimeout(timer);
       const left = remainingMs(session, now());
-      setSeconds(secondsLeft(session));
-      timer = setTimeout(tick, left % SECOND_MS || SECOND_MS);
+      setSteps(Math.ceil(left / stepMs));
+      timer = setTimeout(tick, left % stepMs || stepMs);
       checkDeadline();
     }
     tick();
@@ -60,8 +54,8 @@ export function useSecondsLeft(session: Session): number {
       clearTimeout(timer);
       stopWatching();
     };
-  }, [session]);
-  return seconds;
+  }, [session, stepMs]);
+  return steps * stepMs;
 }
 
 export function useSoundControl(session: Session): SoundControl {
