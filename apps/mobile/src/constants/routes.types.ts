@@ -8,7 +8,7 @@ export type WantedChoice = Partial<Pick<Settings, 'themeId' | 'soundId'>>;
 
 export type TabRoutes = {
   Home: undefined;
-  History: { activity: ActivityId | null } | undefined;
+  History: { activity: ActivityId } | undefined;
   Stats: undefined;
   Milestones: undefined;
   Settings: undefined;

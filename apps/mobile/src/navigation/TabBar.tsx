@@ -46,11 +46,7 @@ const Tab = memo(function Tab({ name, isSelected, onOpen }: TabProps): ReactElem
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { fill, edge } = usePaint();
-  // Merged, so that History keeps its filter.
-  const open = useCallback(
-    (name: string) => navigation.navigate(name, undefined, { merge: true }),
-    [navigation],
-  );
+  const open = useCallback((name: string) => navigation.navigate(name), [navigation]);
   return (
     <View
       role="tablist"

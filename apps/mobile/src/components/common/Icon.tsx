@@ -3,26 +3,32 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import type { Tone } from '../../constants/theme';
+import { spacing, type Tone } from '../../constants/theme';
 import { usePaint } from '../../hooks/useTheme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
-  name: IconName;
+  /** Several names make a row of icons, as one piece of text. */
+  name: IconName | readonly IconName[];
   size?: keyof typeof sizes;
   tone?: Tone;
 }
 
+function glyphOf(name: IconName): string {
+  return String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+}
+
 // The font is loaded at launch, so a bare glyph spares each icon the library's two wrappers.
 export function Icon({ name, size = 'md', tone = 'accent' }: IconProps): ReactElement {
+  const isRow = typeof name !== 'string';
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, sizes[size], usePaint().ink[tone]]}
+      style={[styles.glyph, sizes[size], isRow && styles.row, usePaint().ink[tone]]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {isRow ? name.map(glyphOf).join('') : glyphOf(name)}
     </Text>
   );
 }
@@ -36,4 +42,5 @@ const sizes = StyleSheet.create({
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  row: { letterSpacing: spacing.sm },
 });

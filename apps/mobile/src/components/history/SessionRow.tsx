@@ -44,11 +44,7 @@ export const SessionRow = memo(function SessionRow({
     >
       <View style={layout.spread}>
         <AppText variant="strong">{dateText(localDate, 'short')}</AppText>
-        <View style={styles.icons}>
-          {activitiesIn(activities).map(({ icon }) => (
-            <Icon key={icon} name={icon} size="sm" />
-          ))}
-        </View>
+        <Icon name={activitiesIn(activities).map(({ icon }) => icon)} size="sm" />
       </View>
       <AppText variant="small" tone="muted">
         {joinParts([lengthText(session, 'min'), moodText(session)])}
@@ -68,6 +64,5 @@ export const SessionRow = memo(function SessionRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.lg, gap: spacing.xs },
-  icons: { flexDirection: 'row', gap: spacing.sm },
+  row: { marginTop: spacing.md, paddingVertical: spacing.lg, gap: spacing.xs },
 });

@@ -14,17 +14,14 @@ import { SessionRow } from '../../components/history/SessionRow';
 import type { TabRoutes } from '../../constants/routes.types';
 import { spacing } from '../../constants/theme';
 import { dateText } from '../../constants/wording';
-import { useHistory } from '../../hooks/useHistory';
+import { FIRST_ROWS, useHistory } from '../../hooks/useHistory';
 
 const FILTERS = [{ id: null, label: 'All', icon: 'time-outline' } as const, ...ACTIVITIES];
 
-export function HistoryScreen({
-  route,
-  navigation: tab,
-}: BottomTabScreenProps<TabRoutes, 'History'>): ReactElement {
+export function HistoryScreen({ route }: BottomTabScreenProps<TabRoutes, 'History'>): ReactElement {
   const navigation = useNavigation();
-  const filter = entryOf(FILTERS, route.params?.activity ?? null);
-  const sessions = useHistory(filter.id);
+  const { activity, filterBy, sessions } = useHistory(route.params);
+  const filter = entryOf(FILTERS, activity);
   const list = useRef<FlatList<Session>>(null);
   const isScrolled = useRef(false);
   const open = useCallback(
@@ -40,10 +37,10 @@ export function HistoryScreen({
     const month = monthOf(item.localDate);
     const opensMonth = !sessions[index - 1]?.localDate.startsWith(month);
     return (
-      <View style={styles.item}>
-        {opensMonth && <Heading>{dateText(month, 'monthAndYear')}</Heading>}
+      <>
+        {opensMonth && <Heading style={styles.month}>{dateText(month, 'monthAndYear')}</Heading>}
         <SessionRow session={item} onOpen={open} />
-      </View>
+      </>
     );
   }
 
@@ -54,7 +51,7 @@ export function HistoryScreen({
         data={sessions}
         renderItem={renderItem}
         onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-        initialNumToRender={6}
+        initialNumToRender={FIRST_ROWS}
         windowSize={3}
         contentContainerStyle={[pageStyles.content, styles.list]}
         ListHeaderComponent={
@@ -64,7 +61,7 @@ export function HistoryScreen({
               label="Activity"
               options={FILTERS}
               value={filter.id}
-              onChange={(activity) => tab.setParams({ activity })}
+              onChange={filterBy}
               fit="hug"
             />
           </View>
@@ -89,5 +86,5 @@ const styles = StyleSheet.create({
   // Rows carry their own spacing: the list does not count a gap when it places them.
   list: { gap: 0 },
   header: { gap: spacing.md, paddingBottom: spacing.xs },
-  item: { gap: spacing.md, paddingTop: spacing.md },
+  month: { marginTop: spacing.md },
 });
