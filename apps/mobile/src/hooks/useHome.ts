@@ -18,7 +18,7 @@ import { startSession } from '../store/sessionActions';
 import { changeSettings } from '../store/settingsActions';
 import { useSessions, useSetting, useToday } from './useRecords';
 
-export interface Progress {
+interface Progress {
   isEmpty: boolean;
   streak: number;
   bestStreak: number;

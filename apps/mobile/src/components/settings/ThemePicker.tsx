@@ -6,22 +6,38 @@ import { StyleSheet, View } from 'react-native';
 import { PALETTES, radius, spacing } from '../../constants/theme';
 import { useSetting } from '../../hooks/useRecords';
 import { useGatedChoices } from '../../hooks/useSettings';
-import { ThemeContext, usePaint } from '../../hooks/useTheme';
+import { ThemeContext, usePaint, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 
+interface SwatchProps {
+  isDark: boolean;
+  isChosen: boolean;
+  isLocked: boolean;
+}
+
+/** Drawn in the theme that it stands for. */
+function Swatch({ isDark, isChosen, isLocked }: SwatchProps): ReactElement {
+  const { edge } = usePaint();
+  const backgroundColor = useTheme().gradient[isDark ? 2 : 0];
+  return (
+    <View style={[styles.swatch, isChosen ? edge.accent : edge.border, { backgroundColor }]}>
+      {(isChosen || isLocked) && <Icon name={isLocked ? 'lock-closed' : 'checkmark'} />}
+    </View>
+  );
+}
+
 export function ThemePicker(): ReactElement {
   const themeId = useSetting('themeId');
-  const { edge } = usePaint();
+
   const { isChoiceLocked, choose } = useGatedChoices();
   return (
     <View role="radiogroup" aria-label="Theme" style={styles.grid}>
       {THEMES.map((theme) => {
         const isChosen = theme.id === themeId;
         const isLocked = isChoiceLocked(theme);
-        const palette = PALETTES[theme.id];
-        const backgroundColor = palette.gradient[theme.isDark ? 2 : 0];
+
         return (
           <Tappable
             key={theme.id}
@@ -31,13 +47,9 @@ export function ThemePicker(): ReactElement {
             onPress={() => choose(theme, { themeId: theme.id })}
             style={styles.option}
           >
-            <View
-              style={[styles.swatch, isChosen ? edge.accent : edge.border, { backgroundColor }]}
-            >
-              <ThemeContext value={palette}>
-                {(isChosen || isLocked) && <Icon name={isLocked ? 'lock-closed' : 'checkmark'} />}
-              </ThemeContext>
-            </View>
+            <ThemeContext value={PALETTES[theme.id]}>
+              <Swatch isDark={theme.isDark} isChosen={isChosen} isLocked={isLocked} />
+            </ThemeContext>
             <AppText variant={isChosen ? 'tinyStrong' : 'tiny'} centered>
               {theme.label}
             </AppText>

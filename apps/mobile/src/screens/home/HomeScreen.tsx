@@ -1,6 +1,6 @@
 /** Home: start a morning, and see how the mornings are going. */
 
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -15,16 +15,11 @@ import { SevenDayChart } from '../../components/home/SevenDayChart';
 import { StartCard } from '../../components/home/StartCard';
 import { WeekCard } from '../../components/home/WeekCard';
 import { dateText } from '../../constants/wording';
-import { useGreeting, useProgress, type Progress } from '../../hooks/useHome';
+import { useGreeting, useProgress } from '../../hooks/useHome';
 import { useToday } from '../../hooks/useRecords';
 
-const ProgressCards = memo(function ProgressCards({
-  isEmpty,
-  streak,
-  bestStreak,
-  week,
-  chart,
-}: Progress): ReactElement {
+function ProgressCards(): ReactElement {
+  const { isEmpty, streak, bestStreak, week, chart } = useProgress();
   return (
     <>
       <View style={layout.wrap}>
@@ -43,11 +38,6 @@ const ProgressCards = memo(function ProgressCards({
       </Card>
     </>
   );
-});
-
-/** Subscribes apart from the rest, so that starting a session does not redraw Home first. */
-function LiveProgress(): ReactElement {
-  return <ProgressCards {...useProgress()} />;
 }
 
 export function HomeScreen(): ReactElement {
@@ -57,7 +47,7 @@ export function HomeScreen(): ReactElement {
         <StartCard />
         <ReadNotices />
         <FreezeNews />
-        <LiveProgress />
+        <ProgressCards />
       </Page>
     </Screen>
   );

@@ -2,7 +2,6 @@
 
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { BelowTheFold } from '../../components/common/BelowTheFold';
 import { Page } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { SoundPicker } from '../../components/common/SoundPicker';
@@ -21,20 +20,19 @@ export function SettingsScreen(): ReactElement {
         <SettingsGroup title="Theme">
           <ThemePicker />
         </SettingsGroup>
-        <BelowTheFold>
-          <SettingsGroup title="Sound">
-            <SoundPicker />
-            <SwitchRow title="Chime at the end" setting="chimeOn" />
-            {Platform.OS === 'ios' && (
-              <SwitchRow
-                title="Follow silent switch (sound stops when locked)"
-                setting="followSilentSwitch"
-              />
-            )}
-          </SettingsGroup>
-          <PremiumGroup />
-          <DataGroup />
-        </BelowTheFold>
+
+        <SettingsGroup title="Sound">
+          <SoundPicker />
+          <SwitchRow title="Chime at the end" setting="chimeOn" />
+          {Platform.OS === 'ios' && (
+            <SwitchRow
+              title="Follow silent switch (sound stops when locked)"
+              setting="followSilentSwitch"
+            />
+          )}
+        </SettingsGroup>
+        <PremiumGroup />
+        <DataGroup />
       </Page>
     </Screen>
   );

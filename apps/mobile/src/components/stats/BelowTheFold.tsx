@@ -1,4 +1,4 @@
-/** Draws its content just after the first paint, so that the top of a long page shows at once. */
+/** Updates its content just after the rest has painted, for what is out of sight at first. */
 
 import { useDeferredValue, type ReactNode } from 'react';
 
@@ -7,5 +7,5 @@ interface BelowTheFoldProps {
 }
 
 export function BelowTheFold({ children }: BelowTheFoldProps): ReactNode {
-  return useDeferredValue(children, null);
+  return useDeferredValue(children);
 }
