@@ -2,6 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { BelowTheFold } from '../../components/common/BelowTheFold';
 import { Page } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { SoundPicker } from '../../components/common/SoundPicker';
@@ -20,19 +21,20 @@ export function SettingsScreen(): ReactElement {
         <SettingsGroup title="Theme">
           <ThemePicker />
         </SettingsGroup>
-
-        <SettingsGroup title="Sound">
-          <SoundPicker />
-          <SwitchRow title="Chime at the end" setting="chimeOn" />
-          {Platform.OS === 'ios' && (
-            <SwitchRow
-              title="Follow silent switch (sound stops when locked)"
-              setting="followSilentSwitch"
-            />
-          )}
-        </SettingsGroup>
-        <PremiumGroup />
-        <DataGroup />
+        <BelowTheFold>
+          <SettingsGroup title="Sound">
+            <SoundPicker />
+            <SwitchRow title="Chime at the end" setting="chimeOn" />
+            {Platform.OS === 'ios' && (
+              <SwitchRow
+                title="Follow silent switch (sound stops when locked)"
+                setting="followSilentSwitch"
+              />
+            )}
+          </SettingsGroup>
+          <PremiumGroup />
+          <DataGroup />
+        </BelowTheFold>
       </Page>
     </Screen>
   );
