@@ -11,7 +11,7 @@ import {
   type Day,
   type Session,
 } from '@morning/rules';
-import { seededRandom } from '../scripts/sounds/signal';
+import { chance, pick, seededRandom } from './random';
 
 /** A Wednesday. */
 export const TODAY = '2027-01-06';
@@ -58,17 +58,15 @@ export function runEnding(last: Day, count: number, fields: Partial<Session> = {
 /** A session a day with varied lengths and logs. A share of them, `abandoned`, ended early. */
 export function variedHistory(last: Day, count: number, seed: number, abandoned = 0.08): Session[] {
   const random = seededRandom(seed);
-  const pick = <Item>(items: readonly Item[]): Item =>
-    items[Math.floor(random(0, items.length))] as Item;
   return daysFrom(shiftDay(last, 1 - count), count).map((day) =>
     sessionOn(day, {
-      plannedMinutes: pick(SESSION_LENGTHS),
-      status: random(0, 1) < abandoned ? 'abandoned' : 'completed',
-      mood: random(0, 1) < 0.85 ? pick(MOODS).id : null,
-      activities: ACTIVITIES.filter((_, index) => random(0, 1) < 0.6 - index * 0.1).map(
+      plannedMinutes: pick(random, SESSION_LENGTHS),
+      status: chance(random, abandoned) ? 'abandoned' : 'completed',
+      mood: chance(random, 0.85) ? pick(random, MOODS).id : null,
+      activities: ACTIVITIES.filter((_, index) => chance(random, 0.6 - index * 0.1)).map(
         ({ id }) => id,
       ),
-      note: random(0, 1) < 0.5 ? pick(NOTES) : '',
+      note: chance(random, 0.5) ? pick(random, NOTES) : '',
     }),
   );
 }

@@ -3,25 +3,14 @@
  * filters, slow drifts and events all run over its end and on into its start.
  */
 
+import type { Random } from '../../testing/random';
+
 export const SAMPLE_RATE = 32_000;
 export const LOOP_SECONDS = 30;
 export const LOOP_SAMPLES = SAMPLE_RATE * LOOP_SECONDS;
 export const TAU = 2 * Math.PI;
 
 export type Signal = Float64Array;
-
-/** Gives a uniform number between its bounds. */
-export type Random = (low: number, high: number) => number;
-
-/** The Park-Miller generator, so that a seed always gives the same file. */
-export function seededRandom(seed: number): Random {
-  const modulus = 2_147_483_647;
-  let state = seed;
-  return (low, high) => {
-    state = (state * 48_271) % modulus;
-    return low + ((high - low) * state) / modulus;
-  };
-}
 
 export function render(seconds: number, sample: (time: number) => number): Signal {
   return Float64Array.from({ length: Math.round(seconds * SAMPLE_RATE) }, (_, index) =>

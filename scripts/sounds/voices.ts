@@ -1,5 +1,6 @@
 /** The recipe of each sound. */
 
+import type { Random } from '../../testing/random';
 import {
   band,
   burst,
@@ -13,7 +14,6 @@ import {
   scattered,
   shaped,
   TAU,
-  type Random,
   type Signal,
 } from './signal';
 

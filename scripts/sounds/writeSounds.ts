@@ -1,8 +1,9 @@
 /** Writes the app's sounds. The same seed always gives the same files. */
 
 import { writeFileSync } from 'node:fs';
+import { seededRandom } from '../../testing/random';
 import { asChime, asLoop, encodeWav } from './mastering';
-import { seededRandom, type Signal } from './signal';
+import type { Signal } from './signal';
 import { chime, fireplace, forest, ocean, rain } from './voices';
 
 const SEED = 60_450;
