@@ -1,13 +1,13 @@
 /** Pictures of every screen, written to `test-results/screenshots`. */
 
 import { test } from '../e2e/support/app';
-import { tour, TOUR_TIME, yearOfHistory } from '../e2e/support/tour';
+import { tour, TOUR_TIME, YEAR_PLAN, yearOfHistory } from '../e2e/support/tour';
 
 const SEEDS = {
   light: yearOfHistory('lavender-dawn'),
   dark: yearOfHistory('deep-ocean'),
   'light-empty': {},
-  'dark-empty': { premium: true, settings: { themeId: 'midnight' } },
+  'dark-empty': { premium: YEAR_PLAN, settings: { themeId: 'midnight' } },
 };
 
 test.use({ deviceScaleFactor: 1.5 });

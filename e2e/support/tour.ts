@@ -6,8 +6,14 @@ import type { App } from './app';
 
 export const TOUR_TIME = '2027-01-21T06:05:00Z';
 
+export const YEAR_PLAN = { plan: 'annual', expiresAt: '2027-09-01T06:00:00.000Z' } as const;
+
 export function yearOfHistory(themeId: ThemeId): Seed {
-  return { sessions: variedHistory('2027-01-20', 365, 11), premium: true, settings: { themeId } };
+  return {
+    sessions: variedHistory('2027-01-20', 365, 11),
+    premium: YEAR_PLAN,
+    settings: { themeId },
+  };
 }
 
 export async function tour(app: App, visit: (name: string) => Promise<void>): Promise<void> {

@@ -5,6 +5,8 @@ import type { CachedEntitlement, Settings } from './records.types';
 
 const TRUST_MS = 7 * 86_400_000;
 
+export const TRIAL_DAYS = 7;
+
 export const DEFAULT_SETTINGS: Settings = {
   defaultMinutes: 60,
   weeklyGoal: 5,

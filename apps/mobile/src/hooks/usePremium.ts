@@ -17,6 +17,7 @@ const RESTORE_MESSAGES = {
 interface Premium {
   /** Such as "Annual · trial until 13 Jan 2027"; null without premium. */
   status: string | null;
+  isLifetime: boolean;
   cannotVerify: boolean;
   isRestoring: boolean;
   /** Resolves to whether premium was restored. */
@@ -50,6 +51,7 @@ export function usePremium(): Premium {
   const entitlement = useRecordStore((state) => state.records.entitlement);
   return {
     status: entitlement?.premium ? statusOf(entitlement) : null,
+    isLifetime: entitlement?.premium === true && entitlement.plan === 'lifetime',
     cannotVerify: isUnverified(entitlement, now()),
     isRestoring: usePurchaseStore(({ busyWith }) => busyWith === 'restore'),
     restore,

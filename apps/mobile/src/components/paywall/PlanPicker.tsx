@@ -1,6 +1,6 @@
 /** The three plans, with the prices and trials that the purchase service gives. */
 
-import { PLANS, type PlanId } from '@morning/rules';
+import { PLANS, TRIAL_DAYS, type PlanId } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinParts } from '../../constants/wording';
@@ -14,7 +14,7 @@ const PERIODS: Record<PlanId, string> = { monthly: 'a month', annual: 'a year', 
 function termsOf(offering: Offering | undefined): string {
   if (!offering) return 'Price unavailable';
   const price = `${offering.price} ${PERIODS[offering.id]}`;
-  return offering.trialAvailable ? `7-day free trial, then ${price}` : price;
+  return offering.trialAvailable ? `${TRIAL_DAYS}-day free trial, then ${price}` : price;
 }
 
 interface PlanPickerProps {

@@ -20,7 +20,7 @@ export function PaywallScreen({
   navigation,
 }: StackScreenProps<StackRoutes, 'Paywall'>): ReactElement {
   const { offerings, isBuying, buy, finish } = usePaywall(route.params?.wanted);
-  const { status, cannotVerify, isRestoring, restore } = usePremium();
+  const { status, isLifetime, cannotVerify, isRestoring, restore } = usePremium();
   const [plan, setPlan] = useState<PlanId>('annual');
 
   async function restoreAndFinish(): Promise<void> {
@@ -36,13 +36,17 @@ export function PaywallScreen({
       >
         {cannotVerify && <Notice message="Can't verify purchase." />}
         <Benefits />
-        <PlanPicker offerings={offerings} value={plan} onChange={setPlan} />
+        {!isLifetime && <PlanPicker offerings={offerings} value={plan} onChange={setPlan} />}
         <AppText variant="small" tone="muted" centered>
           This release charges no money. Buying only unlocks premium on this device.
         </AppText>
       </Page>
       <ActionBar
-        main={{ title: 'Buy', onPress: () => buy(plan), busy: isBuying }}
+        main={
+          isLifetime
+            ? { title: 'Done', onPress: finish }
+            : { title: 'Buy', onPress: () => buy(plan), busy: isBuying }
+        }
         other={{ title: 'Restore', onPress: restoreAndFinish, busy: isRestoring }}
       />
     </Screen>

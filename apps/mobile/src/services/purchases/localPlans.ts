@@ -1,10 +1,8 @@
 /** The terms of the local purchase service: one trial, then the plan's period, then a lapse. */
 
-import type { Entitlement, PlanId } from '@morning/rules';
+import { TRIAL_DAYS, type Entitlement, type PlanId } from '@morning/rules';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-
-const TRIAL_DAYS = 7;
 
 export const LOCAL_PLANS: Record<PlanId, { price: string; months: number | null }> = {
   monthly: { price: '$2.99', months: 1 },
