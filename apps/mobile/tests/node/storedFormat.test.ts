@@ -7,7 +7,7 @@ import { Phone } from './support/phone';
 const stored = (key: keyof typeof entries): unknown => JSON.parse(entries[key]);
 
 test('records stored in format 1 open whole', async () => {
-  const phone = new Phone('2027-01-02T07:00:00.000Z', entries);
+  const phone = new Phone('android', '2027-01-02T07:00:00.000Z', entries);
   await phone.launch();
 
   expect(phone.state).toMatchObject({ phase: 'ready', faults: [], hasUnsavedChanges: false });

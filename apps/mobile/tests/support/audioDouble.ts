@@ -5,6 +5,7 @@ const DUCK_OTHERS = 2;
 export class Speaker {
   sounds: Sound[] = [];
   mode: Record<string, unknown> = {};
+  loadMs = 0;
 
   get audible() {
     return this.sounds.filter((sound) => sound.isPlaying && !sound.isMuted).map(({ name }) => name);
@@ -13,6 +14,14 @@ export class Speaker {
   /** The status updates that keep coming while Android has frozen JavaScript timers. */
   pulse() {
     for (const sound of this.sounds) if (sound.isPlaying) sound.report();
+  }
+
+  /** Every playing sound comes to its end. A loop says so too, and starts again. */
+  reachEnd() {
+    for (const sound of this.sounds.filter(({ isPlaying }) => isPlaying)) {
+      sound.isPlaying = sound.isLooping;
+      sound.report({ didJustFinish: true });
+    }
   }
 
   interrupt() {
@@ -34,9 +43,11 @@ export class Speaker {
           this.mode = mode;
         },
         Sound: {
-          createAsync: async (name: string) => {
-            const sound = new Sound(name);
+          createAsync: async (name: string, { isLooping }) => {
+            const sound = new Sound(name, isLooping);
             this.sounds.push(sound);
+            if (this.loadMs > 0) await new Promise((resolve) => setTimeout(resolve, this.loadMs));
+            sound.isLoaded = true;
             return { sound };
           },
         },
@@ -46,15 +57,23 @@ export class Speaker {
 }
 
 class Sound {
-  isLoaded = true;
+  isLoaded = false;
   isPlaying = false;
   isMuted = false;
   private listener = (_status: object) => {};
 
-  constructor(readonly name: string) {}
+  constructor(
+    readonly name: string,
+    readonly isLooping: boolean,
+  ) {}
 
-  report() {
-    this.listener({ isLoaded: this.isLoaded, isPlaying: this.isPlaying, positionMillis: 5000 });
+  report(extra = {}) {
+    this.listener({
+      isLoaded: this.isLoaded,
+      isPlaying: this.isPlaying,
+      positionMillis: 5000,
+      ...extra,
+    });
   }
 
   setOnPlaybackStatusUpdate(listener) {

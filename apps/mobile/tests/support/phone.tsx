@@ -4,9 +4,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { MINUTE, storageEntries, TODAY, type Seed } from '../../../../testing/histories';
 import { Speaker } from './audioDouble';
+import { Device } from './deviceDouble';
 import { Disk } from './storageDouble';
 
-export const phone = { disk: new Disk(), speaker: new Speaker() };
+export const phone = { disk: new Disk(Platform.OS), speaker: new Speaker(), device: new Device() };
 const stateListeners = new Set<(state: AppStateStatus) => void>();
 
 export function wait(ms = 0) {
@@ -34,6 +35,9 @@ async function launch() {
   const storage = phone.disk.connect();
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
   jest.doMock('expo-av', () => phone.speaker.module());
+  phone.device = new Device();
+  jest.doMock('expo-haptics', () => phone.device.haptics());
+  jest.doMock('expo-keep-awake', () => phone.device.keepAwake());
   let App;
   jest.isolateModules(() => ({ App } = jest.requireActual('../../src/App')));
   render(<App />);
@@ -43,7 +47,7 @@ async function launch() {
 /** Installs the app and opens it at a time of day in the machine's own zone. */
 export async function open(seed: Seed = {}, time = `${TODAY}T06:05:00`, raw = {}) {
   jest.useFakeTimers({ now: new Date(time), doNotFake: ['nextTick', 'queueMicrotask'] });
-  phone.disk = new Disk();
+  phone.disk = new Disk(Platform.OS);
   phone.disk.values = new Map(Object.entries({ ...storageEntries(seed), ...raw }));
   await launch();
 }

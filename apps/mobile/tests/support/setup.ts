@@ -26,8 +26,6 @@ for (const name of [
   '@react-navigation/stack',
   '@react-navigation/bottom-tabs',
   'expo-blur',
-  'expo-haptics',
-  'expo-keep-awake',
   'expo-linear-gradient',
   'expo-status-bar',
 ]) {

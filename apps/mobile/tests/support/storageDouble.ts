@@ -1,6 +1,6 @@
-/** AsyncStorage with Android's limits, and with faults on demand. It outlives the app's process. */
+/** AsyncStorage as each platform's native code behaves, with faults on demand. It outlives the app. */
 
-const READ_LIMIT = 2 * 1024 * 1024;
+const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 
 export class Disk {
   values = new Map<string, string>();
@@ -9,6 +9,10 @@ export class Disk {
   beforeWrite: (key: string) => 'ok' | 'fail' | 'kill' = () => 'ok';
   isKilled = false;
   private process = 0;
+  /** What iOS answers until the process ends: a value whose write failed, or null after a failed read. */
+  private cache = new Map<string, string | null>();
+
+  constructor(readonly platform: string) {}
 
   kill() {
     this.process += 1;
@@ -19,13 +23,14 @@ export class Disk {
   connect() {
     const own = (this.process += 1);
     this.isKilled = false;
+    this.cache.clear();
     const call = async <Result>(work: () => Result): Promise<Result> => {
       await Promise.resolve();
       const result = own === this.process ? work() : undefined;
       return own === this.process ? (result as Result) : new Promise(() => undefined);
     };
     return {
-      getAllKeys: () => call(() => [...this.values.keys()]),
+      getAllKeys: () => call(() => this.keys()),
       getItem: (key: string) => call(() => this.read(key)),
       setItem: (key: string, value: string) => call(() => this.write(key, value)),
       removeItem: (key: string) => call(() => this.write(key, null)),
@@ -33,11 +38,22 @@ export class Disk {
     };
   }
 
+  private keys() {
+    const entries = [...new Map([...this.values, ...this.cache])];
+    return entries.filter(([, value]) => value !== null).map(([key]) => key);
+  }
+
+  private fail(key: string, cached: string | null, message: string): never {
+    if (this.platform === 'ios') this.cache.set(key, cached);
+    throw new Error(`${message}: ${key}`);
+  }
+
   private read(key: string) {
+    if (this.cache.has(key)) return this.cache.get(key);
     const value = this.values.get(key) ?? null;
-    if (this.unreadable.has(key) || Buffer.byteLength(value ?? '') > READ_LIMIT) {
-      throw new Error(`Cannot read ${key}`);
-    }
+    const isTooBig =
+      this.platform === 'android' && Buffer.byteLength(value ?? '') > ANDROID_READ_LIMIT;
+    if (this.unreadable.has(key) || isTooBig) this.fail(key, null, 'Cannot read');
     return value;
   }
 
@@ -45,11 +61,17 @@ export class Disk {
     if (this.isKilled) return;
     const outcome = this.beforeWrite(key);
     if (outcome === 'kill') return this.kill();
-    if (outcome === 'fail') throw new Error(`Cannot write ${key}`);
-    if (value === null) return void this.values.delete(key);
+    if (outcome === 'fail') this.fail(key, value, 'Cannot write');
+    if (value !== null && this.sizeWith(key, value) > this.capacity)
+      this.fail(key, value, 'No room');
+    this.cache.delete(key);
+    if (value === null) this.values.delete(key);
+    else this.values.set(key, value);
+  }
+
+  private sizeWith(key: string, value: string) {
     let size = Buffer.byteLength(value);
     for (const [other, text] of this.values) if (other !== key) size += Buffer.byteLength(text);
-    if (size > this.capacity) throw new Error('The disk is full');
-    this.values.set(key, value);
+    return size;
   }
 }

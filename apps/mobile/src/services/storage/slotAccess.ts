@@ -70,10 +70,20 @@ async function keepAside(key: string, text: string): Promise<void> {
   }
 }
 
+function writeText(key: string, text: string | null): Promise<void> {
+  return text === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, text);
+}
+
 async function replace(old: KeyReading<unknown>, value: unknown): Promise<void> {
   if (old.health === 'damaged' && old.text !== null) await keepAside(old.key, old.text);
-  if (Array.isArray(value) && value.length === 0) await AsyncStorage.removeItem(old.key);
-  else await AsyncStorage.setItem(old.key, JSON.stringify(value));
+  const isEmpty = Array.isArray(value) && value.length === 0;
+  try {
+    await writeText(old.key, isEmpty ? null : JSON.stringify(value));
+  } catch (error) {
+    // iOS caches even a failed write, and the next write would store what the user saw refused.
+    await writeText(old.key, old.text);
+    throw error;
+  }
 }
 
 export async function readSlot<Value>(

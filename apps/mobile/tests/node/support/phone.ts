@@ -4,6 +4,7 @@ import { afterEach, beforeEach, jest } from '@jest/globals';
 import type { SessionLength, SessionLog } from '@morning/rules';
 import { setImmediate } from 'node:timers/promises';
 import { MINUTE } from '../../../../../testing/histories';
+import { Speaker } from '../../support/audioDouble';
 import { Disk } from '../../support/storageDouble';
 
 export type App = typeof import('../../../src/store/checkInActions') &
@@ -35,20 +36,8 @@ for (const name of ['chime', 'fireplace', 'forest', 'ocean', 'rain']) {
   jest.doMock(`../../../assets/sounds/${name}.wav`, () => 1);
 }
 
-const resolved = async () => undefined;
-const sound = {
-  setOnPlaybackStatusUpdate: () => undefined,
-  setIsMutedAsync: resolved,
-  getStatusAsync: resolved,
-  playAsync: resolved,
-  unloadAsync: resolved,
-};
-jest.doMock('expo-av', () => ({
-  Audio: { setAudioModeAsync: resolved, Sound: { createAsync: async () => ({ sound }) } },
-  InterruptionModeAndroid: {},
-  InterruptionModeIOS: {},
-}));
-jest.doMock('expo-haptics', () => ({ impactAsync: resolved, ImpactFeedbackStyle: {} }));
+jest.doMock('expo-av', () => new Speaker().module());
+jest.doMock('expo-haptics', () => ({ impactAsync: async () => {}, ImpactFeedbackStyle: {} }));
 
 const SystemFormat = Intl.DateTimeFormat;
 const formats = new Map<string, Intl.DateTimeFormat>();
@@ -70,14 +59,15 @@ afterEach(() => {
 export const settle = () => setImmediate();
 
 export class Phone {
-  disk = new Disk();
+  disk;
   zone = 'UTC';
   app!: App;
   private ids = 0;
   private onAppState: (state: string) => void = () => undefined;
 
-  constructor(time: string, entries: Record<string, string> = {}) {
+  constructor(platform: string, time: string, entries: Record<string, string> = {}) {
     jest.setSystemTime(Date.parse(time));
+    this.disk = new Disk(platform);
     this.disk.values = new Map(Object.entries(entries));
     const zone = () => this.zone;
     Intl.DateTimeFormat = function (locale?: string, options?: Intl.DateTimeFormatOptions) {
@@ -119,7 +109,7 @@ export class Phone {
           return { remove: () => undefined };
         },
       },
-      Platform: { OS: 'android', select: () => undefined },
+      Platform: { OS: this.disk.platform, select: () => undefined },
     }));
     jest.isolateModules(() => {
       const stores = STORES.map((name) => jest.requireActual(`../../../src/store/${name}`));

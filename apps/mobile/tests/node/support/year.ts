@@ -10,8 +10,9 @@ import {
   type Session,
   type SessionLog,
 } from '@morning/rules';
-import { seededRandom } from '../../../../../scripts/sounds/signal';
 import { DAY, MINUTE } from '../../../../../testing/histories';
+import { chance, pick, seededRandom } from '../../../../../testing/random';
+import { randomFaults, type Tally } from './faults';
 import { Ledger, logFact } from './ledger';
 import { Phone, settle } from './phone';
 import { expectedAtLaunch } from './reference';
@@ -19,34 +20,21 @@ import { expectedAtLaunch } from './reference';
 const START = '2027-01-01T06:00:00.000Z';
 const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'];
 
-export const newTally = () => ({
-  kills: 0,
-  failedWrites: 0,
-  launches: 0,
-  checkIns: 0,
-  earlyEnds: 0,
-  edits: 0,
-  deletions: 0,
-  purchases: 0,
-  lapses: 0,
-  freezes: 0,
-  awards: 0,
-});
-
 export class Year {
-  private phone = new Phone(START);
+  private phone;
   private ledger = new Ledger();
   private random;
-  private failuresAhead = 0;
   private paidUntil = 0;
   private wasPremium = false;
 
   constructor(
+    platform: string,
     private seed: number,
-    private tally: ReturnType<typeof newTally>,
+    private tally: Tally,
   ) {
+    this.phone = new Phone(platform, START);
     this.random = seededRandom(seed * 7919);
-    this.phone.disk.beforeWrite = () => this.nextWrite();
+    this.phone.disk.beforeWrite = randomFaults(this.random, tally);
   }
 
   async live() {
@@ -69,11 +57,11 @@ export class Year {
   }
 
   private chance(odds: number) {
-    return this.random(0, 1) < odds;
+    return chance(this.random, odds);
   }
 
   private pick<Item>(items: readonly Item[]) {
-    return items[Math.floor(this.random(0, items.length))] as Item;
+    return pick(this.random, items);
   }
 
   private anyLog(): SessionLog {
@@ -82,19 +70,6 @@ export class Year {
       activities: ACTIVITIES.filter(() => this.chance(0.4)).map(({ id }) => id),
       note: `朝 ${this.random(0, 1)}`,
     };
-  }
-
-  /** Failures come in runs, so that changes queue up behind them. */
-  private nextWrite() {
-    if (this.failuresAhead === 0 && this.chance(0.08)) this.failuresAhead = this.pick([1, 2, 4, 7]);
-    if (this.failuresAhead > 0) {
-      this.failuresAhead -= 1;
-      this.tally.failedWrites += 1;
-      return 'fail';
-    }
-    if (!this.chance(0.08)) return 'ok';
-    this.tally.kills += 1;
-    return 'kill';
   }
 
   private audit() {
