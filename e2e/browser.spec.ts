@@ -53,6 +53,14 @@ test('History keeps its place and its filter after an edit', async ({ app }) => 
   await expect(app.radio('Read')).toBeChecked();
 });
 
+test('the first morning after a launch leaves the tabs as they were', async ({ app }) => {
+  await app.open();
+  const button = await app.button('Start').elementHandle();
+  await app.completeMorning();
+  await app.expectStreaks(1, 1);
+  expect(await button?.isVisible()).toBe(true);
+});
+
 test('Session dims after 30 seconds, and a touch brightens it', async ({ app, page }) => {
   await app.open();
   await app.start();

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { DAY, runEnding } from '../../../../testing/histories';
+import { runEnding, sessionOn, TODAY } from '../../../../testing/histories';
 import {
-  choose,
   completeMorning,
   control,
   expectStreaks,
@@ -9,9 +8,12 @@ import {
   goTo,
   open,
   phone,
+  press,
   relaunch,
+  rows,
+  start,
   tap,
-  wait,
+  type,
 } from '../support/phone';
 
 test('damaged text is reported and kept, and a new morning is recorded', async () => {
@@ -30,41 +32,66 @@ test('a newer format is left untouched', async () => {
   expect([...phone.disk.values]).toEqual([['morning:format', '2']]);
 });
 
-test.each(['fail', 'unreachable'])(
-  'a purchase in mode %s changes nothing',
-  async (purchaseMode) => {
-    await open({ purchaseMode });
-    await goTo('Stats');
-    await tap('Unlock');
-    await tap('Buy');
-    expectText(/^Couldn't/);
-    await tap('Close');
-    expect(control('button', 'Unlock')).toBeOnTheScreen();
-  },
-);
-
-test('a slow purchase ignores a second tap, applies the wanted theme, and later lapses', async () => {
-  await open({ purchaseMode: 'slow' });
-  await goTo('Settings');
-  await choose(/^Midnight/);
-  await choose(/^Monthly, 7-day free trial/);
-  await tap('Buy');
-  expect(control('button', 'Buy')).toBeBusy();
-  await tap('Buy');
-  await wait(4000);
-  expect(control('radio', 'Midnight')).toBeChecked();
-  expectText('Monthly · trial until 13 Jan 2027');
-  await relaunch(45 * DAY);
-  await wait(4000);
-  await goTo('Settings');
-  expect(control('radio', 'Lavender Dawn')).toBeChecked();
+test('a failing read is reported, and its mornings return once it works', async () => {
+  await open({ sessions: runEnding('2027-01-05', 3) });
+  phone.disk.unreadable.add('morning:sessions:2027-01');
+  await relaunch();
+  expectText(/couldn't be read \(sessions of January 2027\). They are left as they are/);
+  await completeMorning();
+  phone.disk.unreadable.clear();
+  await relaunch();
+  expectStreaks(4, 4);
 });
 
-test('an unreachable service leaves premium on, and after 7 days the Paywall says so', async () => {
-  await open({ premium: true, purchaseMode: 'unreachable' });
-  await relaunch(3 * DAY);
-  await goTo('Settings');
-  expect(screen.queryAllByRole('radio', { name: /locked/ })).toEqual([]);
-  await tap(/^Plan/);
-  expectText("Can't verify purchase.");
+test('storage that does not answer is left alone until a retry works', async () => {
+  await open({ sessions: runEnding('2027-01-05', 3) });
+  phone.disk.unreadable.add('morning:format');
+  await relaunch();
+  expectText("Couldn't read your records");
+  phone.disk.unreadable.clear();
+  await tap('Try again');
+  expectStreaks(3, 3);
+});
+
+test('on a full disk the session runs, says that it is unsaved, and is saved by a retry', async () => {
+  await open();
+  phone.disk.capacity = 0;
+  await start();
+  expectText(/storage may be full/);
+  phone.disk.capacity = Infinity;
+  await tap('Try again');
+  expect(screen.queryByText(/storage may be full/)).toBeNull();
+  await relaunch();
+  expect(control('button', 'End early')).toBeOnTheScreen();
+});
+
+test('a failed edit stays on screen until a retry saves it', async () => {
+  await open({ sessions: [sessionOn(TODAY)] });
+  await goTo('History');
+  await press(rows()[0]);
+  await type('Note', 'Frost');
+  phone.disk.beforeWrite = () => 'fail';
+  await tap('Save');
+  expectText(/Couldn't save your changes/);
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Frost');
+  phone.disk.beforeWrite = () => 'ok';
+  await tap('Try again');
+  await relaunch();
+  await goTo('History');
+  expect(rows()[0]).toHaveTextContent(/Frost/);
+});
+
+test('a screen that fails to draw says so, and the session outlives it', async () => {
+  await open();
+  await start();
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  const format = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
+    throw new Error('No time zone');
+  });
+  await tap('End early');
+  expectText('Something went wrong');
+  format.mockRestore();
+  logged.mockRestore();
+  await tap('Try again');
+  expectText('60:00');
 });

@@ -78,6 +78,16 @@ test('an edit asks before it is dropped, and reaches the filter once saved', asy
   expectText('No sessions with Walked yet.');
 });
 
+test('a discarded edit changes nothing', async () => {
+  await open({ sessions: [sessionOn(TODAY, { note: 'Tea' })] });
+  await goTo('History');
+  await press(rows()[0]);
+  await type('Note', 'Coffee');
+  await tap('Back');
+  await tap('Discard');
+  expect(rows()[0]).toHaveTextContent(/Tea/);
+});
+
 test('deleting warns of a dropping streak and keeps the best one', async () => {
   await open({ sessions: runEnding(TODAY, 3) });
   await goTo('History');
@@ -101,6 +111,12 @@ test('an activity in Stats opens to its moods and links to History', async () =>
   expectText('In December: 2 sessions');
   expectText('Calm 5 of 5');
   expectText('Top activity: Read, with 5 sessions.');
-  await tap('See Read in History');
-  expect(control('radio', 'Read')).toBeChecked();
+  for (const other of ['All', 'Walked']) {
+    await tap('See Read in History');
+    expect(control('radio', 'Read')).toBeChecked();
+    await choose(other);
+    await goTo('Stats');
+  }
+  await goTo('History');
+  expect(control('radio', 'Walked')).toBeChecked();
 });

@@ -10,6 +10,7 @@ import {
   phone,
   press,
   relaunch,
+  rows,
   runToZero,
   setAppState,
   skip,
@@ -61,6 +62,47 @@ test('mute survives a kill and spares the chime', async () => {
   expect(phone.speaker.audible).toEqual([]);
   await wait(2500);
   expect(phone.speaker.audible).toEqual(['chime']);
+});
+
+test('the chime rings under Control Centre, and is let go once it has ended', async () => {
+  await open();
+  await start();
+  await setAppState('inactive');
+  act(() => phone.speaker.reachEnd());
+  expect(control('button', 'Mute Rain')).toBeOnTheScreen();
+  skip(60 * MINUTE - 2000);
+  await wait(2500);
+  expect(phone.speaker.audible).toEqual(['chime']);
+  act(() => phone.speaker.reachEnd());
+  expect(phone.speaker.sounds.filter(({ isLoaded }) => isLoaded)).toEqual([]);
+});
+
+test('ending while the sound still loads leaves nothing playing', async () => {
+  await open();
+  phone.speaker.loadMs = 3000;
+  await start();
+  await tap('End early');
+  await tap('End session');
+  await wait(4000);
+  expect(phone.speaker.sounds).toMatchObject([{ name: 'rain', isLoaded: false, isPlaying: false }]);
+});
+
+test('the digits count each second, and the spoken time each minute', async () => {
+  await open();
+  await start(45);
+  await wait(59_000);
+  expect(screen.getByLabelText('45 minutes left')).toHaveTextContent('44:01');
+  await wait(1000);
+  expect(screen.getByLabelText('44 minutes left')).toHaveTextContent('44:00');
+});
+
+test('a session dated after today is listed, and counts when its day comes', async () => {
+  await open({ sessions: runEnding('2027-01-07', 2) });
+  expectStreaks(1, 1);
+  await goTo('History');
+  expect(rows()).toHaveLength(2);
+  await relaunch(DAY);
+  expectStreaks(2, 2);
 });
 
 test('End early confirmed after zero completes the session', async () => {
