@@ -21,17 +21,18 @@ export function SettingsScreen(): ReactElement {
         <SettingsGroup title="Theme">
           <ThemePicker />
         </SettingsGroup>
+
+        <SettingsGroup title="Sound">
+          <SoundPicker />
+          <SwitchRow title="Chime at the end" setting="chimeOn" />
+          {Platform.OS === 'ios' && (
+            <SwitchRow
+              title="Follow silent switch (sound stops when locked)"
+              setting="followSilentSwitch"
+            />
+          )}
+        </SettingsGroup>
         <BelowTheFold>
-          <SettingsGroup title="Sound">
-            <SoundPicker />
-            <SwitchRow title="Chime at the end" setting="chimeOn" />
-            {Platform.OS === 'ios' && (
-              <SwitchRow
-                title="Follow silent switch (sound stops when locked)"
-                setting="followSilentSwitch"
-              />
-            )}
-          </SettingsGroup>
           <PremiumGroup />
           <DataGroup />
         </BelowTheFold>
