@@ -17,7 +17,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.bench.ts',
+      timeout: 900_000,
+      use: { hasTouch: true },
+    },
     { name: 'pictures', testDir: 'scripts', testMatch: 'takeScreenshots.ts' },
   ],
   webServer: { command: `sirv apps/mobile/dist --dev --quiet --port ${PORT}`, port: PORT },
