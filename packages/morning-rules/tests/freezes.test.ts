@@ -1,0 +1,88 @@
+import { describe, expect, test } from '@jest/globals';
+import { runEnding, sessionOn, TODAY } from '../../../testing/histories';
+import { freezesLeft } from '../src';
+import { PREMIUM, recordsOf, freezeOn, openOn, frozenDays, streakIn } from './support/reviewing';
+
+describe('freezes', () => {
+  const fourDays = runEnding('2027-01-04', 4);
+
+  test('cover a missed day, add nothing to the streak and are told of', () => {
+    const after = openOn(recordsOf(fourDays, '2027-01-04'));
+    expect(frozenDays(after)).toEqual(['2027-01-05']);
+    expect(streakIn(after)).toBe(4);
+    expect(freezesLeft(after.freezes, '2027-01')).toBe(1);
+    expect(after.settings).toMatchObject({
+      lastStreakCheckDate: TODAY,
+      untoldFreezeDays: ['2027-01-05'],
+    });
+  });
+
+  test('cover the day of the last check too', () => {
+    expect(frozenDays(openOn(recordsOf(fourDays, '2027-01-05')))).toEqual(['2027-01-05']);
+  });
+
+  test.each([
+    ['for a free user', recordsOf(fourDays, '2027-01-04', { entitlement: null })],
+    ['before any check', recordsOf(fourDays, null)],
+    ['when the last check is later than today', recordsOf(fourDays, '2027-01-09')],
+    ['without a streak to protect', recordsOf([sessionOn('2026-12-20')], '2027-01-03')],
+    [
+      'once two are used',
+      recordsOf([sessionOn('2027-01-01'), sessionOn('2027-01-04')], '2027-01-04', {
+        freezes: ['2027-01-02', '2027-01-03'].map(freezeOn),
+      }),
+    ],
+  ])('cover nothing %s, and the check date moves on', (_, records) => {
+    const after = openOn(records);
+    expect(after.freezes).toEqual(records.freezes);
+    expect(after.settings.lastStreakCheckDate).toBe(TODAY);
+    expect(streakIn(after)).toBe(0);
+  });
+
+  test('go oldest first, each from its own month', () => {
+    expect(frozenDays(openOn(recordsOf([sessionOn('2026-12-29')], '2026-12-29')))).toEqual([
+      '2026-12-30',
+      '2026-12-31',
+      '2027-01-01',
+      '2027-01-02',
+    ]);
+  });
+
+  test('do not carry over', () => {
+    expect(frozenDays(openOn(recordsOf([sessionOn('2026-12-31')], '2026-12-31')))).toEqual([
+      '2027-01-01',
+      '2027-01-02',
+    ]);
+  });
+
+  test("are not spent in a new month on last month's broken streak", () => {
+    expect(frozenDays(openOn(recordsOf([sessionOn('2026-12-27')], '2026-12-27')))).toEqual([
+      '2026-12-28',
+      '2026-12-29',
+    ]);
+  });
+
+  test('stay when premium lapses', () => {
+    const lapsed = {
+      ...openOn(recordsOf(fourDays, '2027-01-04')),
+      entitlement: { ...PREMIUM, premium: false },
+    };
+    expect(streakIn(openOn(lapsed))).toBe(4);
+  });
+
+  test.each([
+    { months: ['2027-01'], other: false },
+    { months: [], other: true },
+  ])('wait while records cannot be read: %j', (missing) => {
+    const after = openOn(recordsOf(fourDays, '2027-01-04', { missing }));
+    expect(after.freezes).toEqual([]);
+    expect(after.settings.lastStreakCheckDate).toBe('2027-01-04');
+  });
+
+  test('do not wait for an unreadable month long past', () => {
+    const missing = { months: ['2026-06'], other: false };
+    expect(frozenDays(openOn(recordsOf(fourDays, '2027-01-04', { missing })))).toEqual([
+      '2027-01-05',
+    ]);
+  });
+});
