@@ -7,7 +7,7 @@ const CHIME_PEAK = 0.5;
 const TREBLE_LIFT = 10 ** (4 / 10) - 1;
 
 /** Level as the ear weighs it, close to K-weighting: no deep bass, and treble 4 dB up. */
-export function loudness(signal: Signal): number {
+function loudness(signal: Signal): number {
   const audible = filtered(signal, 'highPass', 60);
   const treble = filtered(audible, 'highPass', 1500);
   return 10 * Math.log10(rms(audible) ** 2 + TREBLE_LIFT * rms(treble) ** 2);

@@ -7,7 +7,7 @@ import type { Random } from '../../testing/random';
 
 export const SAMPLE_RATE = 32_000;
 export const LOOP_SECONDS = 30;
-export const LOOP_SAMPLES = SAMPLE_RATE * LOOP_SECONDS;
+const LOOP_SAMPLES = SAMPLE_RATE * LOOP_SECONDS;
 export const TAU = 2 * Math.PI;
 
 export type Signal = Float64Array;

@@ -5,7 +5,7 @@ import type { Day, Session } from './records.types';
 import { countedDays } from './streak';
 import { isCompleted } from './timer';
 
-export const CHART_CAP_MINUTES = 90;
+const CHART_CAP_MINUTES = 90;
 
 export interface WeekProgress {
   days: number;

@@ -9,7 +9,7 @@ import { entitlementSlot } from '../services/storage/slots';
 import { applyThenSave } from './persistence';
 
 type Transaction = 'buy' | 'restore';
-export type TransactionOutcome = 'premium' | 'notPremium' | 'failed' | 'ignored';
+type TransactionOutcome = 'premium' | 'notPremium' | 'failed' | 'ignored';
 
 export const usePurchaseStore = create<{ busyWith: Transaction | null }>(() => ({
   busyWith: null,

@@ -5,7 +5,7 @@ import { decodeText } from './decode';
 import { FORMAT_KEY, FORMAT_VERSION, keptKeyOf, spareKeyOf } from './keys';
 import type { Health, Slot } from './storage.types';
 
-export interface SlotReading<Value> {
+interface SlotReading<Value> {
   value: Value;
   health: Health;
 }
