@@ -61,6 +61,21 @@ test('the first morning after a launch leaves the tabs as they were', async ({ a
   expect(await button?.isVisible()).toBe(true);
 });
 
+test('a new theme reaches the tabs, the screens over them and the toasts', async ({ app }) => {
+  const [text, page] = ['rgb(240, 241, 250)', 'rgb(13, 16, 36)'];
+  await app.open({ premium: true });
+  await app.goTo('Settings');
+  await app.radio('Midnight').click();
+  await app.goTo('Home');
+  await expect(app.text('Good morning')).toHaveCSS('color', text);
+  await expect(app.text('Home')).toHaveCSS('color', 'rgb(175, 168, 255)');
+  await app.start();
+  await expect(app.timer).toHaveCSS('color', text);
+  await app.runOut();
+  await app.button('Skip').click();
+  await expect(app.text('Morning saved')).toHaveCSS('color', page);
+});
+
 test('Session dims after 30 seconds, and a touch brightens it', async ({ app, page }) => {
   await app.open();
   await app.start();

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppFrame } from './components/common/AppFrame';
 import { DeadEnd } from './components/common/DeadEnd';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
+import { Themed } from './components/common/Themed';
 import { ToastHost } from './components/common/ToastHost';
 import { useLaunch } from './hooks/useLaunch';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -38,7 +39,9 @@ export function App(): ReactElement {
                 onRetry={retry}
               />
             )}
-            <ToastHost />
+            <Themed>
+              <ToastHost />
+            </Themed>
           </ErrorBoundary>
         </AppFrame>
       </SafeAreaProvider>

@@ -4,6 +4,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo, useState, type ReactElement } from 'react';
 import { layout } from '../components/common/layout';
+import { Themed } from '../components/common/Themed';
 import type { StackRoutes } from '../constants/routes.types';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { currentStage } from '../hooks/useStage';
@@ -49,10 +50,12 @@ export const RootNavigator = memo(function RootNavigator(): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={StackFoot} />
-        <Stack.Screen name="Session" component={SessionScreen} options={STAGE_OPTIONS} />
-        <Stack.Screen name="CheckIn" component={CheckInScreen} options={STAGE_OPTIONS} />
-        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Group screenLayout={({ children }) => <Themed>{children}</Themed>}>
+          <Stack.Screen name="Session" component={SessionScreen} options={STAGE_OPTIONS} />
+          <Stack.Screen name="CheckIn" component={CheckInScreen} options={STAGE_OPTIONS} />
+          <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,8 +3,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import type { Palette } from '../constants/theme';
-import { ThemeContext, useTheme } from '../hooks/useTheme';
+import { Themed } from '../components/common/Themed';
 
 interface TabSceneProps {
   children: ReactNode;
@@ -12,13 +11,10 @@ interface TabSceneProps {
 
 export function TabScene({ children }: TabSceneProps): ReactElement {
   const isFocused = useIsFocused();
-  const theme = useTheme();
-  // A hidden tab is first drawn, and takes a new theme, after the one in view has painted.
-  const laterTheme = useDeferredValue<Palette | null>(theme, null);
-  const palette = isFocused ? theme : laterTheme;
+  const isPastFirstPaint = useDeferredValue(true, false);
   return (
     <View style={[styles.scene, !isFocused && styles.hidden]}>
-      {palette && <ThemeContext value={palette}>{children}</ThemeContext>}
+      {(isFocused || isPastFirstPaint) && <Themed isHidden={!isFocused}>{children}</Themed>}
     </View>
   );
 }

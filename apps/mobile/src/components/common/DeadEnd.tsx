@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Themed } from './Themed';
 
 interface DeadEndProps {
   title: string;
@@ -14,9 +15,11 @@ interface DeadEndProps {
 export function DeadEnd({ title, hint, onRetry }: DeadEndProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.centre}>
-      <EmptyState icon="cloudy-night-outline" title={title} hint={hint}>
-        {onRetry && <Button title="Try again" onPress={onRetry} />}
-      </EmptyState>
+      <Themed>
+        <EmptyState icon="cloudy-night-outline" title={title} hint={hint}>
+          {onRetry && <Button title="Try again" onPress={onRetry} />}
+        </EmptyState>
+      </Themed>
     </ScrollView>
   );
 }
