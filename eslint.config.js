@@ -5,7 +5,16 @@ const APP = 'apps/mobile/src';
 const RULES = 'packages/morning-rules/src';
 
 // Each layer may import only those after it. Components sit above the hooks that they call.
-const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'services', 'constants'];
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'store',
+  'text',
+  'services',
+  'constants',
+];
 
 const upwardImports = LAYERS.slice(1).map((layer, index) => ({
   target: `${APP}/${layer}`,
@@ -36,6 +45,12 @@ const serviceLibraries = [
   'expo-keep-awake',
 ].map((name) => ({ name, message: 'Only a service may use this library.' }));
 
+const unguardedControls = {
+  name: 'react-native',
+  importNames: ['Pressable', 'Button', 'TouchableOpacity', 'TouchableWithoutFeedback'],
+  message: 'Use Tappable, which ignores the stray half of a double tap.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist*/', '**/.expo/', 'apps/mobile/{ios,android}/', 'test-results/']),
   expo,
@@ -48,7 +63,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-restricted-paths': ['error', { zones: [...upwardImports, shortcutsPastHooks] }],
-      'no-restricted-imports': ['error', { paths: [...heavyEntryPoints, ...serviceLibraries] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [...heavyEntryPoints, ...serviceLibraries, unguardedControls] },
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it.' },

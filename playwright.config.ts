@@ -11,6 +11,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'UTC',
     launchOptions: chromiumOptions(),
@@ -22,7 +23,6 @@ export default defineConfig({
       testDir: 'bench',
       testMatch: '*.bench.ts',
       timeout: 900_000,
-      use: { hasTouch: true },
     },
     { name: 'pictures', testDir: 'scripts', testMatch: 'takeScreenshots.ts' },
   ],

@@ -55,7 +55,7 @@ test.describe('in New York', () => {
     await expect(app.timer).toHaveAccessibleName('60 minutes left');
     await expect(app.text(/^Ends at 0?1:30/)).toBeVisible();
     await app.runOut();
-    await app.button('Skip').click();
+    await app.button('Skip').tap();
     await app.expectStreaks(1, 1);
     await expect(app.chartWith('Sunday, 1 November', 60)).toBeVisible();
   });
@@ -67,7 +67,7 @@ test('an hour from 23:40 belongs to its start date and spends no freeze', async 
   await app.leaveFor(30 * MINUTE);
   await expect(app.timer).toHaveAccessibleName('30 minutes left');
   await app.runOut();
-  await app.button('Skip').click();
+  await app.button('Skip').tap();
   await app.expectStreaks(3, 3);
   await expect(app.chartWith('Wednesday, 6 January', 60)).toBeVisible();
   await expect(app.chartWith('Thursday, 7 January', 0)).toBeVisible();
@@ -113,7 +113,7 @@ test('coming back 4 minutes after zero opens Check-in with no chime', async ({ a
   await app.open();
   await app.start();
   await app.leaveFor(64 * MINUTE);
-  await app.button('Skip').click();
+  await app.button('Skip').tap();
   await app.expectStreaks(1, 1);
   expect(await app.played()).not.toContain('chime');
 });
@@ -131,6 +131,6 @@ test('1,500 sessions with full notes in Japanese all load', async ({ app }) => {
   await app.open({ sessions: runEnding('2027-01-05', 1500, { note: '朝の光。'.repeat(500) }) });
   await app.expectStreaks(1500, 1500);
   await app.goTo('History');
-  await app.rows.first().click();
+  await app.rows.first().tap();
   await expect(app.text('Limit reached · 2,000 / 2,000')).toBeVisible();
 });

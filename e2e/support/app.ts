@@ -25,6 +25,12 @@ export class App {
   async open(seed: Seed = {}, time = `${TODAY}T06:05:00Z`): Promise<void> {
     await this.page.clock.install({ time });
     await this.page.addInitScript(() => {
+      // A test taps faster than any person, and its taps must not pass for double taps.
+      let taps = 0;
+      addEventListener('pointerdown', () => (taps += 1), true);
+      Object.defineProperty(Event.prototype, 'timeStamp', {
+        get: () => performance.now() + taps * 1000,
+      });
       window.played = [];
       const { play } = HTMLMediaElement.prototype;
       HTMLMediaElement.prototype.play = function () {
@@ -92,8 +98,12 @@ export class App {
     return this.page.getByRole('img', { name: `${day}: ${minutes} minutes` });
   }
 
+  tab(name: string): Locator {
+    return this.page.getByRole('tab', { name, exact: true });
+  }
+
   async goTo(tab: string): Promise<void> {
-    await this.page.getByRole('tab', { name: tab }).click();
+    await this.tab(tab).tap();
   }
 
   /** Presses Tab until the control has the focus. */
@@ -105,8 +115,8 @@ export class App {
   }
 
   async start(minutes = 60): Promise<void> {
-    await this.radio(`${minutes} min`).click();
-    await this.button('Start').click();
+    await this.radio(`${minutes} min`).tap();
+    await this.button('Start').tap();
     await this.timer.waitFor();
   }
 
@@ -121,8 +131,8 @@ export class App {
   async completeMorning(minutes = 60): Promise<void> {
     await this.start(minutes);
     await this.runOut();
-    await this.radio('Calm').click();
-    await this.button('Save').click();
+    await this.radio('Calm').tap();
+    await this.button('Save').tap();
   }
 
   async expectStreaks(current: number, best: number): Promise<void> {

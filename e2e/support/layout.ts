@@ -1,41 +1,41 @@
-/** Stands in for a phone's large text, and finds what sticks out sideways. */
+/** Stands in for a phone's large text, and finds what does not fit. */
 
 import type { Page } from '@playwright/test';
 
-/** The web build drops `maxFontSizeMultiplier`, so the app's limits are repeated here. */
-const TEXT_LIMITS: [selector: string, limit: number][] = [
-  ['[role=timer]', 1.1],
-  ['[role=timer] + div', 1.5],
-  ['[role=tab] div', 1.2],
-  ['[role=img][aria-label*=minutes] div', 1.1],
-  ['[role=group][aria-label*=": "] > :first-child', 1.4],
-  ['[role=group][aria-label*=": "] > :nth-child(2):last-child', 1.7],
-  ['[aria-label="Previous month"] + *', 1.5],
-];
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+}
 
 /** Doubles whatever text has appeared since the last call. Icons keep their size. */
 export function doubleText(page: Page): Promise<void> {
-  return page.evaluate((limits) => {
-    const texts = document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea');
-    for (const text of Array.from(texts)) {
+  return page.evaluate(() => {
+    // The web build drops `maxFontSizeMultiplier`, so it is read from React's own tree.
+    const limitOf = (fiber?: Fiber | null): number =>
+      fiber ? (fiber.memoizedProps?.maxFontSizeMultiplier ?? limitOf(fiber.return)) : 2;
+    for (const text of document.querySelectorAll<HTMLElement>('[dir], input, textarea')) {
       const { fontSize, fontFamily } = getComputedStyle(text);
-      if (text.style.fontSize || /ionicons/i.test(fontFamily)) continue;
-      const scale = limits.find(([selector]) => text.matches(selector))?.[1] ?? 2;
-      text.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      if (text.style.fontSize || !fontFamily.includes('Nunito')) continue;
+      const fiber = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      text.style.fontSize = `${parseFloat(fontSize) * limitOf(fiber)}px`;
     }
-  }, TEXT_LIMITS);
+  });
 }
 
-/** The words of each shown text or control that passes the side of the screen or of its parent. */
+/** The words of each shown text or control that passes the edge of the screen or of its parent. */
 export function overflowing(page: Page): Promise<string[]> {
   return page.evaluate(() =>
     Array.from(document.querySelectorAll('[dir=auto], [role], input, textarea'))
       .filter((element) => element.checkVisibility({ visibilityProperty: true }))
       .filter((element) => {
-        const { left, right } = element.getBoundingClientRect();
+        const { left, right, bottom } = element.getBoundingClientRect();
         const parent = element.parentElement?.getBoundingClientRect();
-        const room = parent?.width ? parent : { left: 0, right: innerWidth };
-        return left < Math.max(room.left, 0) - 1 || right > Math.min(room.right, innerWidth) + 1;
+        const room = parent?.height ? parent : { left: 0, right: innerWidth, bottom: Infinity };
+        return (
+          left < Math.max(room.left, 0) - 1 ||
+          right > Math.min(room.right, innerWidth) + 1 ||
+          bottom > room.bottom + 1
+        );
       })
       .map((element) => element.ariaLabel ?? element.textContent),
   );

@@ -19,47 +19,47 @@ export function yearOfHistory(themeId: ThemeId): Seed {
 export async function tour(app: App, visit: (name: string) => Promise<void>): Promise<void> {
   const { page } = app;
   await visit('home');
-  await app.button(/^Sound/).click();
+  await app.button(/^Sound/).tap();
   await visit('sound-dialog');
-  await app.button('Close').click();
+  await app.button('Close').tap();
 
   for (const tab of ['History', 'Stats', 'Milestones', 'Settings']) {
     await app.goTo(tab);
     await visit(tab.toLowerCase());
   }
-  await app.button('Delete all data').click();
+  await app.button('Delete all data').tap();
   await visit('delete-dialog');
-  await app.button('Cancel').click();
-  await app.button(/^Plan/).click();
+  await app.button('Cancel').tap();
+  await app.button(/^Plan/).tap();
   await app.radio(/^Annual.*\$/).waitFor();
   await visit('paywall');
-  await app.button('Close').click();
+  await app.button('Close').tap();
 
   await app.goTo('Home');
   await app.start();
   await page.clock.fastForward('17:50');
   await visit('session-dimmed');
-  await page.getByRole('timer').click();
+  await page.getByRole('timer').tap();
   await visit('session');
-  await app.button('End early').click();
+  await app.button('End early').tap();
   await visit('end-dialog');
-  await app.button('Keep going').click();
+  await app.button('Keep going').tap();
   await app.runOut();
-  await app.radio('Calm').click();
-  await app.checkbox('Stretched').click();
-  await app.checkbox('Read').click();
+  await app.radio('Calm').tap();
+  await app.checkbox('Stretched').tap();
+  await app.checkbox('Read').tap();
   await visit('check-in');
-  await app.button('Save').click();
+  await app.button('Save').tap();
   await app.button('Start').waitFor();
   await visit('saved');
   await page.clock.fastForward(10_000);
 
   await app.goTo('History');
-  await app.rows.first().click();
+  await app.rows.first().tap();
   await visit('session-detail');
-  await app.button('Back').click();
+  await app.button('Back').tap();
 
   await app.goTo('Stats');
-  await app.button(/^(Unlock|Read: )/).click();
+  await app.button(/^(Unlock|Read: )/).tap();
   await visit('stats-opened');
 }

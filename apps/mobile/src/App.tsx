@@ -5,9 +5,8 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from './components/common/AppFrame';
-import { DeadEnd } from './components/common/DeadEnd';
+import { FailurePage } from './components/common/FailurePage';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
-import { Themed } from './components/common/Themed';
 import { ToastHost } from './components/common/ToastHost';
 import { useLaunch } from './hooks/useLaunch';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -27,21 +26,19 @@ export function App(): ReactElement {
           <ErrorBoundary>
             {phase === 'ready' && <RootNavigator />}
             {phase === 'newerFormat' && (
-              <DeadEnd
+              <FailurePage
                 title="Please update the app"
                 hint="Your records were saved by a newer version. They are untouched, and will open once the app is updated."
               />
             )}
             {phase === 'unreadable' && (
-              <DeadEnd
+              <FailurePage
                 title="Couldn't read your records"
                 hint="The device's storage did not answer. Nothing has been changed."
                 onRetry={retry}
               />
             )}
-            <Themed>
-              <ToastHost />
-            </Themed>
+            <ToastHost />
           </ErrorBoundary>
         </AppFrame>
       </SafeAreaProvider>

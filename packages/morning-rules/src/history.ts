@@ -11,6 +11,23 @@ export function byNewest(a: Dated, b: Dated): number {
   return Date.parse(b.startedAt) - Date.parse(a.startedAt);
 }
 
+export function findSession(sessions: readonly Session[], id: string): Session | undefined {
+  return sessions.find((session) => session.id === id);
+}
+
+/** Gives the same list back if the session is not in it. */
+export function withoutSession(sessions: readonly Session[], id: string): readonly Session[] {
+  return findSession(sessions, id) ? sessions.filter((session) => session.id !== id) : sessions;
+}
+
+/** Adds or replaces a session, keeping the order. */
+export function withSession(history: readonly Session[], session: Session): Session[] {
+  const sessions = history.filter(({ id }) => id !== session.id);
+  const place = sessions.findIndex((other) => byNewest(session, other) <= 0);
+  sessions.splice(place === -1 ? sessions.length : place, 0, session);
+  return sessions;
+}
+
 /** The sessions that History lists: all finished ones, or those with one activity. */
 export function listedSessions(
   sessions: readonly Session[],

@@ -1,6 +1,7 @@
 /** Every rule of the app as pure functions: no React, no storage, and the time passed in. */
 
 export * from './catalog';
+export * from './catchUp';
 export * from './days';
 export * from './freezes';
 export * from './history';
@@ -9,8 +10,8 @@ export * from './milestones';
 export * from './monthFigures';
 export * from './premium';
 export type * from './records.types';
-export * from './review';
 export * from './sessionLog';
+export * from './settings';
 export * from './streak';
 export * from './timer';
 export * from './week';

@@ -1,6 +1,7 @@
 /** The records that the app keeps. */
 
-import type { ActivityId, MoodId, PlanId, SessionLength, SoundId, ThemeId } from './catalog';
+import type { ActivityId, MoodId, PlanId, SessionLength, SoundId } from './catalog';
+import type { Settings } from './settings';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string;
@@ -45,21 +46,6 @@ export interface MilestoneAward {
   reachedAt: Instant;
 }
 
-export interface Settings {
-  defaultMinutes: SessionLength;
-  weeklyGoal: number;
-  themeId: ThemeId;
-  soundId: SoundId | null;
-  chimeOn: boolean;
-  followSilentSwitch: boolean;
-  bestStreak: number;
-  lastStreakCheckDate: Day | null;
-  /** Frozen days that Home has not mentioned yet. */
-  untoldFreezeDays: Day[];
-  /** Keeps a muted session quiet after a relaunch. */
-  mutedSessionId: string | null;
-}
-
 export interface Entitlement {
   premium: boolean;
   plan: PlanId | null;
@@ -69,4 +55,25 @@ export interface Entitlement {
 
 export interface CachedEntitlement extends Entitlement {
   checkedAt: Instant;
+}
+
+/** Never mutated: a part that has not changed stays the same object. */
+export interface Records {
+  /** Newest first. */
+  sessions: readonly Session[];
+  /** Copies of the sessions whose check-in is owed, each with its draft as its log. */
+  checkIns: readonly Session[];
+  freezes: readonly StreakFreeze[];
+  awards: readonly MilestoneAward[];
+  settings: Partial<Settings>;
+  entitlement: CachedEntitlement | null;
+}
+
+/** A part of the records that did not load whole. */
+export interface ReadFault {
+  part: keyof Records;
+  /** Set for sessions, which are stored by month. */
+  month?: Month;
+  /** `damaged`: text was read but is not all valid. `unavailable`: the read itself failed. */
+  kind: 'damaged' | 'unavailable';
 }

@@ -1,7 +1,11 @@
 /** The mood, activities and note of a session. */
 
 import { ACTIVITIES, type Activity, type ActivityId } from './catalog';
-import type { Session, SessionLog } from './records.types';
+import { monthOf } from './days';
+import { findSession } from './history';
+import type { ReadFault, Session, SessionLog } from './records.types';
+
+const BLANK_LOG: SessionLog = { mood: null, activities: [], note: '' };
 
 /** In UTF-16 code units, the unit of a text input's `maxLength`. */
 export const NOTE_LIMIT = 2000;
@@ -24,7 +28,8 @@ export function toggleActivity(ids: readonly ActivityId[], id: ActivityId): Acti
 
 export function withLog(session: Session, log: SessionLog, now: number): Session {
   const { mood, activities, note } = log;
-  const updatedAt = new Date(now).toISOString();
+  // Always later than before, whatever the clock says: that is how a draft is known to be outdated.
+  const updatedAt = new Date(Math.max(now, Date.parse(session.updatedAt) + 1)).toISOString();
   return { ...session, mood, activities: inOrder(activities), note, updatedAt };
 }
 
@@ -34,4 +39,18 @@ export function isSameLog(a: SessionLog, b: SessionLog): boolean {
     a.note === b.note &&
     inOrder(a.activities).join() === inOrder(b.activities).join()
   );
+}
+
+/** Leaves out the drafts that would undo a later save or a deletion. */
+export function currentDrafts(
+  drafts: readonly Session[],
+  sessions: readonly Session[],
+  faults: readonly ReadFault[],
+): readonly Session[] {
+  const current = drafts.filter((draft) => {
+    const session = findSession(sessions, draft.id);
+    if (!session) return faults.some(({ month }) => month === monthOf(draft.localDate));
+    return session.updatedAt === draft.updatedAt || isSameLog(session, BLANK_LOG);
+  });
+  return current.length === drafts.length ? drafts : current;
 }

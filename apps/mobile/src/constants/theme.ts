@@ -28,12 +28,17 @@ export interface Palette {
   accent: string;
   onAccent: string;
   tint: string;
+  danger: string;
 }
 
 export type Tone = Exclude<keyof Palette, 'gradient'>;
 
+const LIGHT = { danger: '#B42318' };
+const DARK = { danger: '#FF9F96' };
+
 export const PALETTES: Record<ThemeId, Palette> = {
   'lavender-dawn': {
+    ...LIGHT,
     gradient: ['#E4DEFF', '#F3E9FA', '#FFF1E6'],
     page: '#F8F7FD',
     card: '#FFFFFF',
@@ -45,6 +50,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     tint: '#EEEBFF',
   },
   'morning-sand': {
+    ...LIGHT,
     gradient: ['#FBE3C2', '#FCEFDC', '#FFFAF2'],
     page: '#FDF9F3',
     card: '#FFFFFF',
@@ -56,6 +62,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     tint: '#FCEFDC',
   },
   'sage-mist': {
+    ...LIGHT,
     gradient: ['#D3E8D8', '#E6F2E8', '#F7FAF3'],
     page: '#F5F9F5',
     card: '#FFFFFF',
@@ -67,6 +74,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     tint: '#E4F2E8',
   },
   midnight: {
+    ...DARK,
     gradient: ['#0B0E22', '#171A3A', '#29275A'],
     page: '#0D1024',
     card: '#1A1E3A',
@@ -78,6 +86,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     tint: '#2A2A5A',
   },
   'rose-quartz': {
+    ...DARK,
     gradient: ['#1F1018', '#371A2A', '#52283C'],
     page: '#1C1016',
     card: '#2E1B25',
@@ -89,6 +98,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     tint: '#4A2536',
   },
   'deep-ocean': {
+    ...DARK,
     gradient: ['#04161F', '#082C3B', '#0C4252'],
     page: '#06171F',
     card: '#0F2833',
@@ -103,6 +113,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
 
 /** The Session screen at rest, in any theme: almost no light, yet readable. */
 export const DIMMED_PALETTE: Palette = {
+  ...DARK,
   gradient: ['#000000', '#020203', '#050507'],
   page: '#000000',
   card: '#0A0A0D',

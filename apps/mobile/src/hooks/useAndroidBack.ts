@@ -1,19 +1,15 @@
-/** Takes over Android's Back button on a screen that only the records may close. */
+/** Takes over Android's Back button on a screen that has nothing to go back to. */
 
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
-// Not a BackHandler: at launch the navigator registers its own later, and would be asked first.
 export function useAndroidBack(onBack: () => void): void {
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        // The app's own exit is a reset.
-        if (event.data.action.type === 'RESET') return;
-        event.preventDefault();
-        onBack();
-      }),
-    [navigation, onBack],
-  );
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
 }

@@ -9,13 +9,10 @@ import {
   type SessionLength,
   type WeekProgress,
 } from '@morning/rules';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
-import { localHourOf, now } from '../services/clock/clock';
-import { onForeground } from '../services/device/foreground';
+import { useMemo, useState } from 'react';
+import { localDayOf } from '../services/clock/clock';
 import { useRecordStore } from '../store/recordStore';
 import { startSession } from '../store/sessionActions';
-import { changeSettings } from '../store/settingsActions';
 import { useSessions, useSetting, useToday } from './useRecords';
 
 interface Progress {
@@ -35,7 +32,7 @@ interface NextSession {
 export function useProgress(): Progress {
   const sessions = useSessions();
   const today = useToday();
-  const freezes = useRecordStore((state) => state.records.freezes);
+  const freezes = useRecordStore((state) => state.freezes);
   const goal = useSetting('weeklyGoal');
   const bestStreak = useSetting('bestStreak');
   return useMemo(
@@ -57,40 +54,14 @@ export function useNextSession(): NextSession {
   return {
     minutes: choice.minutes,
     chooseMinutes: (minutes) => setChoice({ minutes, usual }),
-    start: () => {
-      startSession(choice.minutes);
-      if (choice.minutes !== usual) setChoice({ minutes: usual, usual });
-    },
+    start: () => startSession(choice.minutes),
   };
 }
 
-function greetingNow(): string {
-  const hour = localHourOf(now());
-  if (hour < 12) return 'Good morning';
-  return hour < 18 ? 'Good afternoon' : 'Good evening';
-}
-
-export function useGreeting(): string {
-  const today = useToday();
-  const [greeting, setGreeting] = useState(greetingNow);
-  useEffect(() => {
-    const update = (): void => setGreeting(greetingNow());
-    update();
-    return onForeground(update);
-  }, [today]);
-  return greeting;
-}
-
-/** The frozen days to mention: each is told once, and stays on Home for the rest of that day. */
+/** The days that were frozen today. */
 export function useFreezeNews(): Day[] {
   const today = useToday();
-  const untold = useSetting('untoldFreezeDays');
-  const isFocused = useIsFocused();
-  const [told, setTold] = useState({ days: [] as Day[], on: today });
-  useEffect(() => {
-    if (!isFocused || untold.length === 0) return;
-    setTold({ days: untold, on: today });
-    changeSettings({ untoldFreezeDays: [] });
-  }, [isFocused, untold, today]);
-  return told.on === today ? told.days : [];
+  return useRecordStore((state) => state.freezes)
+    .filter(({ appliedAt }) => localDayOf(Date.parse(appliedAt)) === today)
+    .map(({ coveredDate }) => coveredDate);
 }

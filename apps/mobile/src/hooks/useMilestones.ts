@@ -13,7 +13,7 @@ export interface Milestone {
 
 export function useMilestones(): { milestones: Milestone[]; totalHours: number } {
   const sessions = useSessions();
-  const awards = useRecordStore((state) => state.records.awards);
+  const awards = useRecordStore((state) => state.awards);
   const milestones = useMemo(
     () =>
       MILESTONE_HOURS.map((hours) => {

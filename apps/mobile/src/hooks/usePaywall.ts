@@ -4,7 +4,7 @@ import type { PlanId } from '@morning/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import type { WantedChoice } from '../constants/routes.types';
-import { purchaseService } from '../services/purchases/localPurchaseService';
+import { purchaseService } from '../services/purchases/purchaseService';
 import type { Offering } from '../services/purchases/purchases.types';
 import { buyPlan, usePurchaseStore } from '../store/purchaseStore';
 import { changeSettings } from '../store/settingsActions';

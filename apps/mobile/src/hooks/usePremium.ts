@@ -1,9 +1,9 @@
 /** The state of premium in words, and the actions that Settings and the Paywall share. */
 
 import { entryOf, isUnverified, PLANS, type CachedEntitlement } from '@morning/rules';
-import { dateText, joinParts } from '../constants/wording';
+import { dateText, joinParts } from '../text/wording';
 import { localDayOf, now } from '../services/clock/clock';
-import { purchaseService } from '../services/purchases/localPurchaseService';
+import { purchaseService } from '../services/purchases/purchaseService';
 import { restorePurchases, usePurchaseStore } from '../store/purchaseStore';
 import { useRecordStore } from '../store/recordStore';
 import { showToasts } from '../store/toastStore';
@@ -48,7 +48,7 @@ function manage(): void {
 }
 
 export function usePremium(): Premium {
-  const entitlement = useRecordStore((state) => state.records.entitlement);
+  const entitlement = useRecordStore((state) => state.entitlement);
   return {
     status: entitlement?.premium ? statusOf(entitlement) : null,
     isLifetime: entitlement?.premium === true && entitlement.plan === 'lifetime',

@@ -1,34 +1,23 @@
 /** Subscriptions to single parts of the records, shared by the screens' hooks. */
 
 import { isLocked, type Day, type Gated, type Session, type Settings } from '@morning/rules';
-import { startTransition, useEffect, useState } from 'react';
-import {
-  selectRunning,
-  selectSessions,
-  selectSettings,
-  useRecordStore,
-  type RecordState,
-} from '../store/recordStore';
+import { selectCheckIn, selectRunning, selectSettings, useRecordStore } from '../store/recordStore';
 
-/**
- * Every session, newest first. A change arrives as a transition, so the tap that made it is
- * answered first. A store selector would re-render every tab before that paint.
- */
-export function useSessions(): Session[] {
-  const [sessions, setSessions] = useState(() => selectSessions(useRecordStore.getState()));
-  useEffect(() => {
-    const follow = (state: RecordState): void => {
-      // A running session covers every screen, so they can wait for its end.
-      if (!selectRunning(state)) startTransition(() => setSessions(selectSessions(state)));
-    };
-    follow(useRecordStore.getState());
-    return useRecordStore.subscribe(follow);
-  }, []);
-  return sessions;
+/** Every session, newest first. */
+export function useSessions(): readonly Session[] {
+  return useRecordStore((state) => state.sessions);
+}
+
+/** A running session comes first, then an owed check-in, then the rest of the app. */
+export function useLeadingScreen(): 'Session' | 'CheckIn' | 'Tabs' {
+  return useRecordStore((state) => {
+    if (selectRunning(state)) return 'Session';
+    return selectCheckIn(state) ? 'CheckIn' : 'Tabs';
+  });
 }
 
 export function useToday(): Day {
-  return useRecordStore((state) => state.today);
+  return useRecordStore((state) => state.moment.today);
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
@@ -36,5 +25,5 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
 }
 
 export function useIsLocked(feature: Gated): boolean {
-  return useRecordStore((state) => isLocked(feature, state.records.entitlement));
+  return useRecordStore((state) => isLocked(feature, state.entitlement));
 }

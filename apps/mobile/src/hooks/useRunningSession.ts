@@ -6,7 +6,7 @@ import { clockTimeOf, now } from '../services/clock/clock';
 import { onForeground } from '../services/device/foreground';
 import { keepScreenAwake } from '../services/device/keepAwake';
 import { selectRunning, useRecordStore } from '../store/recordStore';
-import { checkDeadline } from '../store/reviewActions';
+import { checkDeadline } from '../store/clockActions';
 import { endSessionEarly } from '../store/sessionActions';
 import { setSoundMuted, useIsSoundHalted } from '../store/soundStore';
 import { useSetting } from './useRecords';

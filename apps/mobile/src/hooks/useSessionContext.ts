@@ -2,7 +2,7 @@
 
 import { activitiesLastTime, shiftDay, type ActivityId, type Session } from '@morning/rules';
 import { useMemo } from 'react';
-import { dayText, joinParts, lengthText } from '../constants/wording';
+import { dayText, joinParts, lengthText } from '../text/wording';
 import { clockTimeOf } from '../services/clock/clock';
 import { useSessions, useToday } from './useRecords';
 

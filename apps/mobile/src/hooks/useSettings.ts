@@ -2,11 +2,9 @@
 
 import { freezesLeft, isLocked, monthOf, type Gated, type Settings } from '@morning/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import type { WantedChoice } from '../constants/routes.types';
 import { useRecordStore } from '../store/recordStore';
 import { changeSettings, deleteAllData } from '../store/settingsActions';
-import { showToasts } from '../store/toastStore';
 import { useSetting } from './useRecords';
 
 interface GatedChoices {
@@ -23,7 +21,7 @@ export function useEditableSetting<Name extends keyof Settings>(
 
 export function useGatedChoices(): GatedChoices {
   const navigation = useNavigation();
-  const entitlement = useRecordStore((state) => state.records.entitlement);
+  const entitlement = useRecordStore((state) => state.entitlement);
   return {
     isChoiceLocked: (choice) => isLocked(choice, entitlement),
     choose: (choice, wanted) => {
@@ -34,18 +32,14 @@ export function useGatedChoices(): GatedChoices {
 }
 
 export function useFreezesLeft(): number {
-  return useRecordStore(({ records, today }) => freezesLeft(records.freezes, monthOf(today)));
+  return useRecordStore(({ freezes, moment }) => freezesLeft(freezes, monthOf(moment.today)));
 }
 
-export function useDeleteAll(onDeleted: () => void): { deleteAll: () => void; hasFailed: boolean } {
+export function useDeleteAll(): () => void {
   const navigation = useNavigation();
-  const [hasFailed, setHasFailed] = useState(false);
-  async function deleteAll(): Promise<void> {
-    if (!(await deleteAllData())) return setHasFailed(true);
-    onDeleted();
-    // A new set of tabs, so that no filter, month or notice outlives the data.
+  return () => {
+    deleteAllData();
+    // A new set of tabs, so that no filter, month or dialog outlives the data.
     navigation.getParent()?.reset({ index: 0, routes: [{ name: 'Tabs' }] });
-    showToasts('All data deleted');
-  }
-  return { deleteAll, hasFailed };
+  };
 }

@@ -1,10 +1,10 @@
 /** What the user has to be told about reads and writes that failed. */
 
-import { dateText } from '../constants/wording';
-import type { ReadFault } from '../services/storage/storage.types';
-import { acknowledgeDamage, openRecords } from '../store/lifecycle';
-import { retryWrites } from '../store/persistence';
+import type { ReadFault } from '@morning/rules';
+import { openRecords } from '../store/lifecycle';
+import { acknowledgeDamage, retryWrites } from '../store/persistence';
 import { useRecordStore } from '../store/recordStore';
+import { dateText } from '../text/wording';
 
 export interface Problem {
   message: string;
@@ -13,23 +13,29 @@ export interface Problem {
 
 const MAX_NAMED = 3;
 
-export function retryable(message: string, onPress: () => void): Problem {
+const PART_NAMES: Record<ReadFault['part'], string> = {
+  sessions: 'sessions of ',
+  checkIns: 'an unfinished check-in',
+  freezes: 'streak freezes',
+  awards: 'milestones',
+  settings: 'settings',
+  entitlement: 'premium status',
+};
+
+function retryable(message: string, onPress: () => void): Problem {
   return { message, action: { title: 'Try again', onPress } };
 }
 
-function namesOf(faults: readonly ReadFault[], health: ReadFault['health']): string {
+function namesOf(faults: readonly ReadFault[], kind: ReadFault['kind']): string {
   const names = faults
-    .filter((fault) => fault.health === health)
-    .map(({ slot }) =>
-      slot.month ? `sessions of ${dateText(slot.month, 'monthAndYear')}` : slot.label,
-    );
+    .filter((fault) => fault.kind === kind)
+    .map(({ part, month }) => PART_NAMES[part] + (month ? dateText(month, 'monthAndYear') : ''));
   const more = names.length - MAX_NAMED;
   return names.slice(0, MAX_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
 export function useWriteProblem(): Problem | null {
-  const hasUnsavedChanges = useRecordStore((state) => state.hasUnsavedChanges);
-  if (!hasUnsavedChanges) return null;
+  if (!useRecordStore((state) => state.isWriteFailing)) return null;
   return retryable(
     "Couldn't save your latest changes. The device's storage may be full.",
     retryWrites,

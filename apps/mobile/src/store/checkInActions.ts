@@ -1,27 +1,39 @@
 /** The check-in that is owed: its draft, and closing it with Save or Skip. */
 
-import { withLog, type LogEdit, type Session } from '@morning/rules';
+import {
+  awardsReachedBy,
+  withLog,
+  withoutSession,
+  withSession,
+  type LogEdit,
+} from '@morning/rules';
 import { now } from '../services/clock/clock';
-import { put, putSession, removeCheckIn } from '../services/storage/changes';
-import { checkInSlot } from '../services/storage/slots';
-import { applyThenSave, saveThenApply } from './persistence';
+import { milestoneFeedback, tapFeedback } from '../services/haptics/haptics';
+import { activitiesText, countText, joinParts, moodText } from '../text/wording';
+import { changeRecords } from './persistence';
 import { selectCheckIn, useRecordStore } from './recordStore';
 
-let isClosing = false;
-
-export function editDraft(edit: LogEdit): void {
-  const draft = selectCheckIn(useRecordStore.getState());
-  // A draft written behind the closing writes would reopen the check-in.
-  if (draft && !isClosing) applyThenSave(put(checkInSlot, [{ ...draft, ...edit(draft) }]));
+export function editCheckIn(edit: LogEdit): void {
+  changeRecords(({ checkIns: [draft, ...others] }) =>
+    draft ? { checkIns: [{ ...draft, ...edit(draft) }, ...others] } : {},
+  );
 }
 
-/** Resolves to the stored session, `failed`, or `ignored` for a repeated tap. */
-export async function closeCheckIn(how: 'save' | 'skip'): Promise<Session | 'failed' | 'ignored'> {
-  const draft = selectCheckIn(useRecordStore.getState());
-  if (!draft || isClosing) return 'ignored';
+export function closeCheckIn(id: string, how: 'save' | 'skip'): void {
+  const state = useRecordStore.getState();
+  const draft = selectCheckIn(state);
+  if (draft?.id !== id) return;
   const session = withLog(draft, { ...draft, mood: how === 'save' ? draft.mood : null }, now());
-  isClosing = true;
-  const isSaved = await saveThenApply(putSession(session), removeCheckIn(session));
-  isClosing = false;
-  return isSaved ? session : 'failed';
+  const logged = joinParts([moodText(session), activitiesText(session.activities)]);
+  const awards = awardsReachedBy(session, state.awards);
+  changeRecords(
+    ({ sessions, checkIns }) => ({
+      sessions: withSession(sessions, session),
+      checkIns: withoutSession(checkIns, id),
+    }),
+    logged ? `Saved: ${logged}` : 'Morning saved',
+    ...awards.map(({ hours }) => `Milestone reached: ${countText(hours, 'hour')}`),
+  );
+  if (awards.length > 0) milestoneFeedback();
+  else tapFeedback();
 }

@@ -3,36 +3,26 @@
 import { MS_PER_MINUTE } from '@morning/rules';
 import { currentMoment, now } from '../services/clock/clock';
 import { isInForeground, onForeground } from '../services/device/foreground';
-import { put } from '../services/storage/changes';
 import { onOtherWriter } from '../services/storage/otherWriters';
-import { applyThenSave, load, retryWrites } from './persistence';
+import { catchUpWithClock } from './clockActions';
+import { loadRecords } from './persistence';
 import { refreshEntitlement } from './purchaseStore';
 import { useRecordStore } from './recordStore';
-import { bringUpToDate } from './reviewActions';
 import { followSession, pollSound, stopSound } from './soundStore';
 
 function onOpen(): void {
   if (useRecordStore.getState().phase !== 'ready') return;
-  bringUpToDate();
+  catchUpWithClock();
   pollSound();
-  void retryWrites();
   void refreshEntitlement();
 }
 
 export async function openRecords(): Promise<void> {
-  if (!(await load())) return;
+  if (!(await loadRecords())) return;
   // Before `ready`, so that a session that ran out meanwhile never shows or sounds.
-  bringUpToDate();
+  catchUpWithClock();
   useRecordStore.setState({ phase: 'ready' });
   void refreshEntitlement();
-}
-
-/** Writing a damaged value sets its text aside, so that it is not reported again. */
-export function acknowledgeDamage(): void {
-  const { faults } = useRecordStore.getState();
-  const damaged = faults.filter(({ health }) => health === 'damaged');
-  useRecordStore.setState({ faults: faults.filter((fault) => !damaged.includes(fault)) });
-  applyThenSave(...damaged.map(({ slot }) => put(slot, slot.empty)));
 }
 
 /** Looks on every full minute, which catches midnight, travel and a changed clock alike. */
@@ -41,7 +31,8 @@ function watchForNewDay(): () => void {
   function wait(): void {
     timer = setTimeout(
       () => {
-        if (isInForeground() && currentMoment().today !== useRecordStore.getState().today) onOpen();
+        const { moment } = useRecordStore.getState();
+        if (isInForeground() && currentMoment().today !== moment.today) onOpen();
         wait();
       },
       MS_PER_MINUTE - (now() % MS_PER_MINUTE),
@@ -57,7 +48,7 @@ export function startApp(): () => void {
     useRecordStore.subscribe(followSession),
     stopSound,
     onForeground(onOpen),
-    onOtherWriter(() => void load()),
+    onOtherWriter(() => void loadRecords()),
     watchForNewDay(),
   ];
   void openRecords();

@@ -1,113 +1,75 @@
-/** Keeps memory and storage in step, one operation at a time and in order. */
+/** The one way to change records: in memory at once, and then in storage. */
 
-import { applyChanges } from '../services/storage/changes';
-import {
-  eraseRecords,
-  loadRecords,
-  NO_RECORDS,
-  survivesDeletion,
-  writeLeading,
-} from '../services/storage/recordStorage';
-import { NewerFormatError } from '../services/storage/slotAccess';
-import type { Change } from '../services/storage/storage.types';
-import { useRecordStore } from './recordStore';
+import type { Records } from '@morning/rules';
+import { eraseKeys, NewerFormatError } from '../services/storage/keyAccess';
+import { DELETING_KEY } from '../services/storage/keys';
+import { readTexts, recordsFrom } from '../services/storage/readRecords';
+import { writeOf, writesSince } from '../services/storage/recordWrites';
+import { WriteQueue, type Write } from '../services/storage/writeQueue';
+import { NO_RECORDS, useRecordStore } from './recordStore';
+import { showToasts } from './toastStore';
 
-const { setState } = useRecordStore;
+const { getState, setState } = useRecordStore;
 
-/** Changes that are in memory and not yet in storage, oldest first. */
-let pending: Change[] = [];
-let lastTurn: Promise<unknown> = Promise.resolve();
+let toastsOnceSaved: string[] = [];
 
-function inTurn(operation: () => Promise<boolean>): Promise<boolean> {
-  const turn = lastTurn.then(operation);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
+const queue = new WriteQueue((outcome) => {
+  setState({ isWriteFailing: outcome === 'failing' });
+  if (outcome === 'saved' && toastsOnceSaved.length > 0) showToasts(...toastsOnceSaved.splice(0));
+});
+
+const erasure: Write = {
+  key: DELETING_KEY,
+  turn: -1,
+  canMakeRoom: true,
+  // It may have needed several tries, and must not cost what was recorded between them.
+  run: () => eraseKeys().then(() => queue.add(writesSince(NO_RECORDS, getState))),
+};
+
+/** The toasts show once the change is stored. */
+export function changeRecords(
+  change: (records: Records) => Partial<Records>,
+  ...toasts: string[]
+): void {
+  const before = getState();
+  if (before.phase === 'newerFormat') return;
+  setState(change);
+  if (toasts.length > 0) toastsOnceSaved = toasts;
+  queue.add(writesSince(before, getState));
 }
 
-function applyToMemory(changes: readonly Change[]): void {
-  setState(({ records }) => ({ records: applyChanges(records, changes) }));
+export function retryWrites(): void {
+  void queue.flush();
 }
 
-/** Empties `queue` into storage, and stops at the first failure so that order is kept. */
-async function drain(queue: Change[]): Promise<boolean> {
+export function eraseRecords(): void {
+  setState(({ entitlement }) => ({ ...NO_RECORDS, entitlement, faults: [] }));
+  toastsOnceSaved = ['All data deleted'];
+  queue.add([erasure]);
+}
+
+/** Writing a damaged value sets its text aside, so that it is not reported again. */
+export function acknowledgeDamage(): void {
+  const { faults } = getState();
+  const damaged = faults.filter(({ kind }) => kind === 'damaged');
+  setState({ faults: faults.filter((fault) => !damaged.includes(fault)) });
+  queue.add(damaged.map(({ part, month }) => writeOf(getState, part, month)));
+}
+
+/** Resolves to whether memory now holds what storage does. */
+export async function loadRecords(): Promise<boolean> {
+  // Storage is behind memory while a write waits, and if a change is made during the read.
+  await queue.flush();
+  if (!queue.isEmpty) return false;
+  const before = getState();
   try {
-    while (queue.length > 0) queue.splice(0, await writeLeading(queue));
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-async function drainPending(): Promise<boolean> {
-  const isSaved = await drain(pending);
-  setState({ hasUnsavedChanges: !isSaved });
-  return isSaved;
-}
-
-async function readIntoMemory(): Promise<boolean> {
-  try {
-    const { records, faults } = await loadRecords();
-    setState({ records: applyChanges(records, pending), faults });
+    const texts = await readTexts();
+    if (writesSince(before, getState).length > 0) return false;
+    setState(recordsFrom(texts));
+    if (texts.has(DELETING_KEY)) queue.add([erasure]);
     return true;
   } catch (error) {
     setState({ phase: error instanceof NewerFormatError ? 'newerFormat' : 'unreadable' });
     return false;
   }
-}
-
-export function load(): Promise<boolean> {
-  return inTurn(readIntoMemory);
-}
-
-export function retryWrites(): Promise<boolean> {
-  return inTurn(drainPending);
-}
-
-/** Shows changes at once, and holds on to them until they are stored. */
-export function applyThenSave(...changes: Change[]): void {
-  if (changes.length === 0) return;
-  pending.push(...changes);
-  applyToMemory(changes);
-  void retryWrites();
-}
-
-/** Saved changes run again in the same write as an older one, so that it cannot undo them. */
-function repeatsAfter(older: Change, saved: readonly Change[]): Change[] {
-  return saved
-    .filter(({ slot }) => slot.key === older.slot.key)
-    .map(({ slot, apply }) => ({ slot, apply: (value) => apply(value) }));
-}
-
-/** Shows changes only once they are stored, for actions that tell the user "saved". */
-export function saveThenApply(...changes: Change[]): Promise<boolean> {
-  return inTurn(async () => {
-    // Tried even while older writes fail: deleting is how a full store gets room again.
-    await drainPending();
-    if (!(await drain([...changes]))) return false;
-    if (pending.length > 0) {
-      pending = pending.flatMap((older) => [older, ...repeatsAfter(older, changes)]);
-      void retryWrites();
-    }
-    applyToMemory(changes);
-    return true;
-  });
-}
-
-export function eraseEverything(): Promise<boolean> {
-  return inTurn(async () => {
-    try {
-      await eraseRecords();
-    } catch {
-      // Some keys may be gone already: show what is really left.
-      await readIntoMemory();
-      return false;
-    }
-    pending = pending.filter(({ slot }) => survivesDeletion(slot.key));
-    setState(({ records: { entitlement } }) => ({
-      records: { ...NO_RECORDS, entitlement },
-      faults: [],
-      hasUnsavedChanges: false,
-    }));
-    return true;
-  });
 }

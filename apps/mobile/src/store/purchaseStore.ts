@@ -3,10 +3,8 @@
 import type { Entitlement, PlanId } from '@morning/rules';
 import { create } from 'zustand';
 import { now } from '../services/clock/clock';
-import { purchaseService } from '../services/purchases/localPurchaseService';
-import { put } from '../services/storage/changes';
-import { entitlementSlot } from '../services/storage/slots';
-import { applyThenSave } from './persistence';
+import { purchaseService } from '../services/purchases/purchaseService';
+import { changeRecords } from './persistence';
 
 type Transaction = 'buy' | 'restore';
 type TransactionOutcome = 'premium' | 'notPremium' | 'failed' | 'ignored';
@@ -18,7 +16,8 @@ export const usePurchaseStore = create<{ busyWith: Transaction | null }>(() => (
 let transactionsDone = 0;
 
 function cache(entitlement: Entitlement): void {
-  applyThenSave(put(entitlementSlot, { ...entitlement, checkedAt: new Date(now()).toISOString() }));
+  const checkedAt = new Date(now()).toISOString();
+  changeRecords(() => ({ entitlement: { ...entitlement, checkedAt } }));
 }
 
 export async function refreshEntitlement(): Promise<void> {

@@ -1,62 +1,51 @@
-/** The records in memory, and what is read straight off them. */
+/** The records in memory, which are the truth while the app runs. */
 
 import {
-  byNewest,
   isRunning,
   settingsInForce,
-  type Day,
+  type Moment,
+  type ReadFault,
+  type Records,
   type Session,
   type Settings,
 } from '@morning/rules';
 import { create } from 'zustand';
 import { currentMoment } from '../services/clock/clock';
-import { NO_RECORDS } from '../services/storage/recordStorage';
-import type { ReadFault, StoredRecords } from '../services/storage/storage.types';
-import { cached } from './cached';
 
-export interface RecordState {
+export interface RecordState extends Records {
   /** Only `ready` lets the navigator show. */
   phase: 'loading' | 'ready' | 'newerFormat' | 'unreadable';
-  records: StoredRecords;
-  today: Day;
+  /** When the records last caught up with the clock. */
+  moment: Moment;
   faults: ReadFault[];
-  hasUnsavedChanges: boolean;
+  isWriteFailing: boolean;
 }
+
+export const NO_RECORDS: Records = {
+  sessions: [],
+  checkIns: [],
+  freezes: [],
+  awards: [],
+  settings: {},
+  entitlement: null,
+};
 
 export const useRecordStore = create<RecordState>(() => ({
+  ...NO_RECORDS,
   phase: 'loading',
-  records: NO_RECORDS,
-  today: currentMoment().today,
+  moment: currentMoment(),
   faults: [],
-  hasUnsavedChanges: false,
+  isWriteFailing: false,
 }));
 
-const sortedMonth = cached((sessions: Session[]) => [...sessions].sort(byNewest));
-
-// `concat` copies a month at a time, where `flatMap` goes session by session.
-const sortedHistory = cached((months: StoredRecords['months']) =>
-  ([] as Session[]).concat(
-    ...Object.entries(months)
-      .sort(([a], [b]) => (a < b ? 1 : -1))
-      .map(([, sessions]) => sortedMonth(sessions)),
-  ),
-);
-
-const runningIn = cached((sessions: Session[]) => sessions.find(isRunning));
-
-/** Every session, newest first. */
-export function selectSessions({ records }: RecordState): Session[] {
-  return sortedHistory(records.months);
+export function selectRunning({ sessions }: Records): Session | undefined {
+  return sessions.find(isRunning);
 }
 
-export function selectRunning(state: RecordState): Session | undefined {
-  return runningIn(selectSessions(state));
+export function selectCheckIn({ checkIns }: Records): Session | undefined {
+  return checkIns[0];
 }
 
-export function selectCheckIn({ records }: RecordState): Session | undefined {
-  return records.checkIns[0];
-}
-
-export function selectSettings({ records }: RecordState): Settings {
-  return settingsInForce(records.settings, records.entitlement);
+export function selectSettings({ settings, entitlement }: Records): Settings {
+  return settingsInForce(settings, entitlement);
 }

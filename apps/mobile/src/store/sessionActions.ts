@@ -4,6 +4,8 @@ import {
   endSession,
   newSession,
   withLog,
+  withoutSession,
+  withSession,
   type Session,
   type SessionLength,
   type SessionLog,
@@ -11,36 +13,40 @@ import {
 import { currentMoment, now } from '../services/clock/clock';
 import { uniqueId } from '../services/device/uniqueId';
 import { tapFeedback } from '../services/haptics/haptics';
-import { putEnding, putSession, removeSession } from '../services/storage/changes';
-import { applyThenSave, saveThenApply } from './persistence';
+import { catchUpWithClock } from './clockActions';
+import { changeRecords } from './persistence';
 import { selectRunning, selectSettings, useRecordStore } from './recordStore';
-import { bringUpToDate } from './reviewActions';
 import { clearToasts } from './toastStore';
+
+function keepSession(session: Session, ...toasts: string[]): void {
+  changeRecords(({ sessions }) => ({ sessions: withSession(sessions, session) }), ...toasts);
+}
 
 export function startSession(plannedMinutes: SessionLength): void {
   const state = useRecordStore.getState();
   if (selectRunning(state)) return;
   const moment = currentMoment();
-  if (moment.today !== state.today) bringUpToDate();
+  if (moment.today !== state.moment.today) catchUpWithClock();
   const { soundId } = selectSettings(state);
   clearToasts();
   tapFeedback();
-  applyThenSave(putSession(newSession({ id: uniqueId(), plannedMinutes, soundId }, moment)));
+  keepSession(newSession({ id: uniqueId(), plannedMinutes, soundId }, moment));
 }
 
 export function endSessionEarly(): void {
   const running = selectRunning(useRecordStore.getState());
   if (!running) return;
   const ended = endSession(running, now());
-  // After zero the completion wins, and the review records it.
-  if (ended.status === 'abandoned') applyThenSave(putEnding(ended));
-  bringUpToDate();
+  // After zero the completion wins, and catching up records it.
+  if (ended.status === 'abandoned') keepSession(ended);
+  catchUpWithClock();
 }
 
-export function editSession(session: Session, log: SessionLog): Promise<boolean> {
-  return saveThenApply(putSession(withLog(session, log, now())));
+export function editSession(session: Session, log: SessionLog): void {
+  keepSession(withLog(session, log, now()), 'Changes saved');
+  tapFeedback();
 }
 
-export function deleteSession(session: Session): Promise<boolean> {
-  return saveThenApply(removeSession(session));
+export function deleteSession(id: string): void {
+  changeRecords(({ sessions }) => ({ sessions: withoutSession(sessions, id) }), 'Session deleted');
 }

@@ -1,17 +1,14 @@
 /** Changing settings, and deleting all data. */
 
 import type { Settings } from '@morning/rules';
-import { put } from '../services/storage/changes';
-import { settingsSlot } from '../services/storage/slots';
-import { applyThenSave, eraseEverything } from './persistence';
-import { bringUpToDate } from './reviewActions';
+import { catchUpWithClock } from './clockActions';
+import { changeRecords, eraseRecords } from './persistence';
 
 export function changeSettings(changed: Partial<Settings>): void {
-  applyThenSave(put(settingsSlot, changed));
+  changeRecords(({ settings }) => ({ settings: { ...settings, ...changed } }));
 }
 
-export async function deleteAllData(): Promise<boolean> {
-  const isErased = await eraseEverything();
-  if (isErased) bringUpToDate();
-  return isErased;
+export function deleteAllData(): void {
+  eraseRecords();
+  catchUpWithClock();
 }

@@ -3,7 +3,7 @@
 import { create } from 'zustand';
 import { startLoop, type Loop } from '../services/audio/player';
 import { selectRunning, selectSettings, type RecordState } from './recordStore';
-import { checkDeadline } from './reviewActions';
+import { checkDeadline } from './clockActions';
 import { changeSettings } from './settingsActions';
 
 /** Whether something other than the user has stopped the sound. */

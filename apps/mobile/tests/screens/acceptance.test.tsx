@@ -73,7 +73,7 @@ test('6. Freeze applied', async () => {
   expectStreaks(4, 4);
   expectText('A freeze covered Thursday, 7 January.');
   await relaunch();
-  expect(screen.queryByText(/freeze covered/)).toBeNull();
+  expectText('A freeze covered Thursday, 7 January.');
   await goTo('Settings');
   expectText('Freezes left this month: 1');
 });

@@ -6,6 +6,7 @@ import {
   control,
   expectStreaks,
   expectText,
+  flip,
   goTo,
   open,
   phone,
@@ -33,7 +34,7 @@ test('with No sound and the chime off, a morning is silent', async () => {
   await tap('Sound: Rain');
   await choose('No sound');
   await goTo('Settings');
-  await press(control('switch', 'Chime at the end'));
+  await flip('Chime at the end');
   await relaunch();
   await runToZero();
   expectText('How was your morning?');

@@ -5,10 +5,10 @@ import {
   control,
   expectStreaks,
   expectText,
+  flip,
   goTo,
   open,
   phone,
-  press,
   relaunch,
   rows,
   runToZero,
@@ -127,7 +127,7 @@ test('only an iPhone offers to follow the silent switch, in a mode that iOS acce
   await open();
   await goTo('Settings');
   expect(screen.getAllByRole('switch')).toHaveLength(isIphone ? 2 : 1);
-  if (isIphone) await press(control('switch', /^Follow silent switch/));
+  if (isIphone) await flip(/^Follow silent switch/);
   await goTo('Home');
   await runToZero();
   expect(phone.speaker.audible).toEqual(['chime']);

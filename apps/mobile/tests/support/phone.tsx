@@ -65,6 +65,12 @@ export async function relaunch(afterMs = 0) {
 export const control = (role: string, name: string | RegExp) => screen.getByRole(role, { name });
 export const rows = () => screen.queryAllByTestId('session-row');
 
+/** What storage holds under a key, given without its prefix. */
+export const stored = (key: string) =>
+  JSON.parse(phone.disk.values.get(`morning:${key}`) ?? 'null');
+
+export const after = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
 export async function press(element) {
   fireEvent.press(element);
   await wait(50);
@@ -74,6 +80,12 @@ export const tap = (name: string | RegExp) => press(control('button', name));
 export const choose = (name: string | RegExp) => press(control('radio', name));
 export const tick = (name: string) => press(control('checkbox', name));
 export const goTo = (tab: string) => press(control(Platform.OS === 'ios' ? 'button' : 'tab', tab));
+
+export async function flip(name: string | RegExp) {
+  const toggle = control('switch', name);
+  fireEvent(toggle, 'valueChange', !(toggle.props.value ?? toggle.props.on));
+  await wait();
+}
 
 export async function type(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -95,6 +107,31 @@ export async function completeMorning(minutes = 60) {
   await runToZero(minutes);
   await choose('Calm');
   await tap('Save');
+}
+
+/** Opens the form for a session in History. */
+export async function editRow(index = 0) {
+  await goTo('History');
+  await press(rows()[index]);
+}
+
+export async function deleteRow(index = 0) {
+  await goTo('History');
+  await press(rows()[index]);
+  await tap('Delete');
+  await tap('Delete session');
+  await wait(1000);
+}
+
+export async function deleteAllData() {
+  await goTo('Settings');
+  await tap('Delete all data');
+  await type('Type DELETE to confirm', 'DELETE');
+  await tap('Delete everything');
+}
+
+export function expectNoText(text: string | RegExp) {
+  expect(screen.queryByText(text)).toBeNull();
 }
 
 export function expectText(text: string | RegExp) {

@@ -7,6 +7,10 @@ export class Disk {
   unreadable = new Set<string>();
   capacity = 64 * 1024 * 1024;
   beforeWrite: (key: string) => 'ok' | 'fail' | 'kill' = () => 'ok';
+  /** Holds a call up before it takes effect, until the promise that this gives is kept. */
+  holdUp: (call: 'read' | 'write', key: string) => Promise<unknown> | void = () => undefined;
+  /** Such as "write morning:settings". */
+  calls: string[] = [];
   isKilled = false;
   private process = 0;
   /** What iOS answers until the process ends: a value whose write failed, or null after a failed read. */
@@ -24,17 +28,20 @@ export class Disk {
     const own = (this.process += 1);
     this.isKilled = false;
     this.cache.clear();
-    const call = async <Result>(work: () => Result): Promise<Result> => {
-      await Promise.resolve();
+    this.calls = [];
+    const call = async <Result>(kind: 'read' | 'write', key: string, work: () => Result) => {
+      this.calls.push(`${kind} ${key}`);
+      await this.holdUp(kind, key);
       const result = own === this.process ? work() : undefined;
       return own === this.process ? (result as Result) : new Promise(() => undefined);
     };
     return {
-      getAllKeys: () => call(() => this.keys()),
-      getItem: (key: string) => call(() => this.read(key)),
-      setItem: (key: string, value: string) => call(() => this.write(key, value)),
-      removeItem: (key: string) => call(() => this.write(key, null)),
-      multiRemove: (keys: string[]) => call(() => keys.forEach((key) => this.write(key, null))),
+      getAllKeys: () => call('read', 'keys', () => this.keys()),
+      getItem: (key: string) => call('read', key, () => this.read(key)),
+      setItem: (key: string, value: string) => call('write', key, () => this.write(key, value)),
+      removeItem: (key: string) => call('write', key, () => this.write(key, null)),
+      multiRemove: (keys: string[]) =>
+        call('write', 'keys', () => keys.forEach((key) => this.write(key, null))),
     };
   }
 

@@ -21,7 +21,7 @@ export function ActionBar({ main, other, children }: ActionBarProps): ReactEleme
       {children}
       <View style={layout.row}>
         <Button variant="quiet" {...other} />
-        <Button leavesScreen {...main} style={layout.fill} />
+        <Button {...main} style={layout.fill} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-/** The status bar, and the phone-width column that the app stands in. */
+/** The theme, the status bar, and the phone-width column that the app stands in. */
 
 import { entryOf, THEMES } from '@morning/rules';
 import { StatusBar } from 'expo-status-bar';
@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, PALETTES } from '../../constants/theme';
 import { useSetting } from '../../hooks/useRecords';
+import { ThemeContext } from '../../hooks/useTheme';
 
 interface AppFrameProps {
   children: ReactNode;
@@ -15,14 +16,14 @@ export function AppFrame({ children }: AppFrameProps): ReactElement {
   const themeId = useSetting('themeId');
   const palette = PALETTES[themeId];
   return (
-    <>
+    <ThemeContext value={palette}>
       <StatusBar style={entryOf(THEMES, themeId).isDark ? 'light' : 'dark'} />
       <View style={[styles.window, { backgroundColor: palette.border }]}>
         <View role="main" style={[styles.column, { backgroundColor: palette.page }]}>
           {children}
         </View>
       </View>
-    </>
+    </ThemeContext>
   );
 }
 

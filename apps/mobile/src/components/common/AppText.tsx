@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { fontFamily, fontSize, type Tone } from '../../constants/theme';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
@@ -18,9 +18,9 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const { ink } = usePaint();
+  const color = useTheme()[tone];
   return (
-    <Text {...rest} style={[variants[variant], centered && styles.centered, ink[tone], style]} />
+    <Text {...rest} style={[variants[variant], centered && styles.centered, { color }, style]} />
   );
 }
 

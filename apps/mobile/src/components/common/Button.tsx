@@ -3,11 +3,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { usePaint, useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
-const TONES = { primary: 'onAccent', text: 'accent', quiet: 'muted' } as const;
+const TONES = { primary: 'onAccent', text: 'accent', quiet: 'muted', danger: 'danger' } as const;
 
 export interface ButtonProps {
   title: string;
@@ -15,7 +15,6 @@ export interface ButtonProps {
   variant?: keyof typeof TONES;
   disabled?: boolean;
   busy?: boolean;
-  leavesScreen?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,7 +26,6 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const theme = useTheme();
-  const { fill } = usePaint();
   const isPrimary = variant === 'primary';
   return (
     <Tappable
@@ -35,7 +33,11 @@ export function Button({
       role="button"
       label={title}
       aria-busy={busy}
-      style={[styles.button, isPrimary && [styles.primary, fill.accent], style]}
+      style={[
+        styles.button,
+        isPrimary && [styles.primary, { backgroundColor: theme.accent }],
+        style,
+      ]}
     >
       {busy && <ActivityIndicator color={theme[TONES[variant]]} aria-hidden />}
       <AppText

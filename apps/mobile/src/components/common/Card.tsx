@@ -3,14 +3,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 
 /** For controls that look like a card. A selected one is tinted, with a heavier border. */
 export function useCardStyle(isSelected = false): StyleProp<ViewStyle> {
-  const { fill, edge } = usePaint();
+  const { card, border, tint, accent } = useTheme();
   return isSelected
-    ? [styles.surface, styles.selected, fill.tint, edge.accent]
-    : [styles.surface, fill.card, edge.border];
+    ? [styles.surface, styles.selected, { backgroundColor: tint, borderColor: accent }]
+    : [styles.surface, { backgroundColor: card, borderColor: border }];
 }
 
 export function Card({ style, ...rest }: ViewProps): ReactElement {

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../constants/theme';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 
 interface CheckMarkProps {
@@ -11,9 +11,12 @@ interface CheckMarkProps {
 }
 
 export function CheckMark({ isChecked }: CheckMarkProps): ReactElement {
-  const { fill, edge } = usePaint();
+  const { accent, muted } = useTheme();
+  const colours = isChecked
+    ? { backgroundColor: accent, borderColor: accent }
+    : { borderColor: muted };
   return (
-    <View style={[styles.mark, isChecked ? [fill.accent, edge.accent] : edge.muted]}>
+    <View style={[styles.mark, colours]}>
       {isChecked && <Icon name="checkmark" size="sm" tone="onAccent" />}
     </View>
   );

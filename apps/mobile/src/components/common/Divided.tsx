@@ -2,14 +2,14 @@
 
 import { Children, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 
 export function Divided({ children, ...rest }: ViewProps): ReactElement {
-  const { edge } = usePaint();
+  const borderColor = useTheme().border;
   return (
     <View {...rest}>
       {Children.toArray(children).map((row, index) => (
-        <View key={(row as ReactElement).key} style={index > 0 && [styles.line, edge.border]}>
+        <View key={(row as ReactElement).key} style={index > 0 && [styles.line, { borderColor }]}>
           {row}
         </View>
       ))}

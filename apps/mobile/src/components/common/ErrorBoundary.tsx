@@ -1,7 +1,7 @@
 /** Catches a failed render. The stores live outside React, so nothing is lost with it. */
 
 import { Component, type ReactNode } from 'react';
-import { DeadEnd } from './DeadEnd';
+import { FailurePage } from './FailurePage';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
@@ -17,7 +17,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: bo
   override render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
     return (
-      <DeadEnd
+      <FailurePage
         title="Something went wrong"
         hint="Your mornings are still on this device."
         onRetry={() => this.setState({ hasFailed: false })}

@@ -3,7 +3,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { joinParts } from '../../constants/wording';
+import { joinParts } from '../../text/wording';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';

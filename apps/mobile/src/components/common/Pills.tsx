@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -23,7 +23,7 @@ export function Pills<Id>({
   onChange,
   fit = 'fill',
 }: PillsProps<Id>): ReactElement {
-  const { fill, edge } = usePaint();
+  const { accent, card, border } = useTheme();
   return (
     <View
       role="radiogroup"
@@ -42,7 +42,9 @@ export function Pills<Id>({
             style={[
               styles.pill,
               styles[fit],
-              isChosen ? [fill.accent, edge.accent] : [fill.card, edge.border],
+              isChosen
+                ? { backgroundColor: accent, borderColor: accent }
+                : { backgroundColor: card, borderColor: border },
             ]}
           >
             <AppText

@@ -3,43 +3,32 @@
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
-import { useWriteProblem, type Problem } from '../../hooks/useStorageNotices';
+import { useWriteProblem } from '../../hooks/useStorageNotices';
 import { useTheme } from '../../hooks/useTheme';
 import { Notice } from './Notice';
 
 interface ScreenProps {
   hasGradient?: boolean;
-  /** The screen's own failed write, shown in place of the general notice. */
-  problem?: Problem | null;
   children: ReactNode;
 }
 
-function WriteNotice({ problem }: Pick<ScreenProps, 'problem'>): ReactElement | null {
-  const general = useWriteProblem();
-  const shown = problem ?? general;
-  if (!useIsFocused() || !shown) return null;
-  return (
-    <View style={styles.notice}>
-      <Notice {...shown} />
-    </View>
-  );
-}
-
-export function Screen({ hasGradient = false, problem, children }: ScreenProps): ReactElement {
+export function Screen({ hasGradient = false, children }: ScreenProps): ReactElement {
   const { page, gradient } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const problem = useWriteProblem();
+  const frame = { backgroundColor: page, paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
-    <View
-      style={[
-        styles.screen,
-        { backgroundColor: page, paddingTop: top, paddingLeft: left, paddingRight: right },
-      ]}
-    >
+    <View style={[styles.screen, frame, !isFocused && styles.covered]}>
       {hasGradient && <LinearGradient colors={gradient} style={StyleSheet.absoluteFill} />}
-      <WriteNotice problem={problem} />
+      {isFocused && problem && (
+        <View style={styles.notice}>
+          <Notice {...problem} />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -47,5 +36,7 @@ export function Screen({ hasGradient = false, problem, children }: ScreenProps):
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // A browser would let the keyboard reach a covered tab.
+  covered: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
   notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,6 +1,6 @@
 /** A text input on a card. */
 
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -9,6 +9,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { fontFamily, fontSize, MIN_TARGET, spacing } from '../../constants/theme';
+import { useInputTapGuard } from '../../hooks/useTapGuard';
 import { useTheme } from '../../hooks/useTheme';
 import { useCardStyle } from './Card';
 
@@ -16,11 +17,16 @@ interface TextFieldProps extends TextInputProps {
   label: string;
 }
 
-export function TextField({ label, style, ...rest }: TextFieldProps): ReactElement {
+export function TextField({ label, style, onFocus, ...rest }: TextFieldProps): ReactElement {
   const { text, muted, accent } = useTheme();
+  const input = useRef<TextInput>(null);
+  const { touchProps, didTapCount } = useInputTapGuard();
   return (
     <TextInput
       {...rest}
+      {...touchProps}
+      ref={input}
+      onFocus={(event) => (didTapCount() ? onFocus?.(event) : input.current?.blur())}
       aria-label={label}
       placeholderTextColor={muted}
       cursorColor={accent}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { useToasts } from '../../hooks/useToasts';
 import { AppText } from './AppText';
 
@@ -13,13 +13,13 @@ const ABOVE_TAB_BAR = 88;
 
 export function ToastHost(): ReactElement {
   const messages = useToasts();
-  const { fill } = usePaint();
+  const backgroundColor = useTheme().text;
   const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
   useAnnouncement(messages.join('. '));
   return (
     <View role="status" style={[styles.host, { bottom }]}>
       {messages.map((message) => (
-        <View key={message} style={[styles.toast, fill.text]}>
+        <View key={message} style={[styles.toast, { backgroundColor }]}>
           <AppText variant="label" tone="page" centered>
             {message}
           </AppText>

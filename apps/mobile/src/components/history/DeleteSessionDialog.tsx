@@ -22,7 +22,7 @@ export function DeleteSessionDialog({
     <Dialog
       title="Delete this session?"
       message={`${drop}Your best streak and milestones stay. This can't be undone.`}
-      confirm={{ title: 'Delete session', onPress: onConfirm }}
+      destroy={{ title: 'Delete session', onPress: onConfirm }}
       cancel={{ title: 'Keep session', onPress: onCancel }}
     />
   );

@@ -4,7 +4,7 @@ import { activitiesIn, isCompleted, type Session } from '@morning/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { activitiesText, dateText, joinParts, lengthText, moodText } from '../../constants/wording';
+import { activitiesText, dateText, joinParts, lengthText, moodText } from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -44,7 +44,11 @@ export const SessionRow = memo(function SessionRow({
     >
       <View style={layout.spread}>
         <AppText variant="strong">{dateText(localDate, 'short')}</AppText>
-        <Icon name={activitiesIn(activities).map(({ icon }) => icon)} size="sm" />
+        <View style={layout.row}>
+          {activitiesIn(activities).map(({ icon }) => (
+            <Icon key={icon} name={icon} size="sm" />
+          ))}
+        </View>
       </View>
       <AppText variant="small" tone="muted">
         {joinParts([lengthText(session, 'min'), moodText(session)])}

@@ -1,7 +1,7 @@
 /** Says, once, that a freeze covered a missed day. */
 
 import type { ReactElement } from 'react';
-import { dateText } from '../../constants/wording';
+import { dateText } from '../../text/wording';
 import { useFreezeNews } from '../../hooks/useHome';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { spacing } from '../../constants/theme';
-import { dateText } from '../../constants/wording';
+import { dateText } from '../../text/wording';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 

@@ -27,7 +27,7 @@ export function StartCard(): ReactElement {
         value={sound.label}
         onPress={() => setIsPicking(true)}
       />
-      <Button title="Start" onPress={start} leavesScreen />
+      <Button title="Start" onPress={start} />
       {isPicking && (
         <Dialog title="Sound" cancel={{ title: 'Close', onPress: stopPicking }}>
           <SoundPicker onPicked={stopPicking} />

@@ -4,7 +4,7 @@ import { ACTIVITIES, toggleActivity, type ActivityId, type LogEdit } from '@morn
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { activitiesText } from '../../constants/wording';
+import { activitiesText } from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { CheckRow } from '../common/CheckRow';
 import { Heading } from '../common/Heading';

@@ -4,7 +4,6 @@ import type { LogEdit, Session, SessionLog } from '@morning/rules';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSessionContext } from '../../hooks/useSessionContext';
-import type { Problem } from '../../hooks/useStorageNotices';
 import { Button } from '../common/Button';
 import { layout } from '../common/layout';
 import { Page } from '../common/Page';
@@ -20,13 +19,12 @@ interface LogFormProps {
   log: SessionLog;
   onEdit: (edit: LogEdit) => void;
   canClearMood?: boolean;
-  problem: Problem | null;
   /** Stays at the foot of the screen, above the keyboard. */
   children: ReactNode;
 }
 
 export function LogForm(props: LogFormProps): ReactElement {
-  const { title, titleAction, session, log, onEdit, canClearMood, problem, children } = props;
+  const { title, titleAction, session, log, onEdit, canClearMood, children } = props;
   const { caption, lastTime } = useSessionContext(session);
   const page = useRef<ScrollView>(null);
   const isTyping = useRef(false);
@@ -38,7 +36,7 @@ export function LogForm(props: LogFormProps): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-      <Screen problem={problem}>
+      <Screen>
         <View style={layout.fill} onLayout={keepNoteInView}>
           <Page ref={page} title={title} subtitle={caption} action={titleAction}>
             <MoodPicker value={log.mood} onEdit={onEdit} />

@@ -3,15 +3,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { countText, dateText } from '../../constants/wording';
+import { countText, dateText } from '../../text/wording';
 import type { Milestone } from '../../hooks/useMilestones';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 
 export function MilestoneTile({ hours, reachedOn }: Milestone): ReactElement {
-  const { fill } = usePaint();
+  const backgroundColor = useTheme().tint;
   const title = countText(hours, 'hour');
   const state = reachedOn ? `Reached ${dateText(reachedOn, 'date')}` : 'Locked';
   return (
@@ -19,7 +19,7 @@ export function MilestoneTile({ hours, reachedOn }: Milestone): ReactElement {
       accessible
       role="group"
       aria-label={`${title}: ${state}`}
-      style={[styles.tile, reachedOn !== null && fill.tint]}
+      style={[styles.tile, reachedOn !== null && { backgroundColor }]}
     >
       <Icon
         name={reachedOn ? 'ribbon' : 'lock-closed-outline'}

@@ -3,7 +3,7 @@
 import { PLANS, TRIAL_DAYS, type PlanId } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { joinParts } from '../../constants/wording';
+import { joinParts } from '../../text/wording';
 import type { Offering } from '../../hooks/usePaywall';
 import { AppText } from '../common/AppText';
 import { CheckRow } from '../common/CheckRow';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle } from 'react-native-progress';
 import { fontFamily, spacing } from '../../constants/theme';
-import { countText } from '../../constants/wording';
+import { countText } from '../../text/wording';
 import { useTimeLeft } from '../../hooks/useRunningSession';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useDeleteAll } from '../../hooks/useSettings';
 import { AppText } from '../common/AppText';
 import { Dialog } from '../common/Dialog';
-import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
 
 const WORD = 'DELETE';
@@ -16,12 +15,12 @@ interface DeleteAllDialogProps {
 
 export function DeleteAllDialog({ onClose }: DeleteAllDialogProps): ReactElement {
   const [typed, setTyped] = useState('');
-  const { deleteAll, hasFailed } = useDeleteAll(onClose);
+  const deleteAll = useDeleteAll();
   return (
     <Dialog
       title="Delete all data?"
       message="Every session, note, streak, milestone and setting is removed from this device. Purchases stay. This can't be undone."
-      confirm={{ title: 'Delete everything', onPress: deleteAll, disabled: typed.trim() !== WORD }}
+      destroy={{ title: 'Delete everything', onPress: deleteAll, disabled: typed.trim() !== WORD }}
       cancel={{ title: 'Cancel', onPress: onClose }}
     >
       <AppText variant="label">{PROMPT}</AppText>
@@ -32,7 +31,6 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps): ReactElement
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {hasFailed && <Notice message="Couldn't delete everything. Please try again." />}
     </Dialog>
   );
 }

@@ -2,7 +2,7 @@
 
 import { WEEKLY_GOALS } from '@morning/rules';
 import type { ReactElement } from 'react';
-import { countText } from '../../constants/wording';
+import { countText } from '../../text/wording';
 import { useEditableSetting } from '../../hooks/useSettings';
 import { AppText } from '../common/AppText';
 import { LengthPills } from '../common/LengthPills';

@@ -1,11 +1,14 @@
-/** An on/off setting. The whole row is the switch, since a bare one is too small for a thumb. */
+/** An on/off setting. Its title works the switch too, since a bare one is small for a thumb. */
 
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius } from '../../constants/theme';
+import { StyleSheet, Switch, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useEditableSetting } from '../../hooks/useSettings';
-import { usePaint } from '../../hooks/useTheme';
-import { ListRow } from '../common/ListRow';
+import { useInputTapGuard } from '../../hooks/useTapGuard';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../common/AppText';
+import { TouchArea } from '../common/GuardedPressable';
+import { layout } from '../common/layout';
 
 interface SwitchRowProps {
   title: string;
@@ -14,24 +17,29 @@ interface SwitchRowProps {
 
 export function SwitchRow({ title, setting }: SwitchRowProps): ReactElement {
   const [isOn, setIsOn] = useEditableSetting(setting);
-  const { fill } = usePaint();
+  const { accent, muted, card } = useTheme();
+  const { touchProps, didTapCount } = useInputTapGuard();
+  // The web has a second prop for the thumb while it is on.
+  const thumb = { thumbColor: card, activeThumbColor: card };
   return (
-    <ListRow
-      role="switch"
-      title={title}
-      aria-checked={isOn}
-      onPress={() => setIsOn(!isOn)}
-      trailing={
-        <View style={[styles.track, isOn ? [styles.on, fill.accent] : fill.muted]}>
-          <View style={[styles.thumb, fill.card]} />
-        </View>
-      }
-    />
+    <View style={layout.row}>
+      <TouchArea onPress={() => setIsOn(!isOn)} style={styles.title}>
+        <AppText>{title}</AppText>
+      </TouchArea>
+      <Switch
+        {...touchProps}
+        {...thumb}
+        accessible
+        accessibilityLabel={title}
+        value={isOn}
+        onValueChange={(value) => void (didTapCount() && setIsOn(value))}
+        trackColor={{ true: accent, false: muted }}
+        ios_backgroundColor={muted}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 48, padding: 3, borderRadius: radius.pill, alignItems: 'flex-start' },
-  on: { alignItems: 'flex-end' },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill },
+  title: { flex: 1, minHeight: 48, justifyContent: 'center', paddingVertical: spacing.sm },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PALETTES, radius, spacing } from '../../constants/theme';
 import { useSetting } from '../../hooks/useRecords';
 import { useGatedChoices } from '../../hooks/useSettings';
-import { ThemeContext, usePaint, useTheme } from '../../hooks/useTheme';
+import { ThemeContext, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
@@ -19,10 +19,10 @@ interface SwatchProps {
 
 /** Drawn in the theme that it stands for. */
 function Swatch({ isDark, isChosen, isLocked }: SwatchProps): ReactElement {
-  const { edge } = usePaint();
-  const backgroundColor = useTheme().gradient[isDark ? 2 : 0];
+  const { gradient, accent, border } = useTheme();
+  const backgroundColor = gradient[isDark ? 2 : 0];
   return (
-    <View style={[styles.swatch, isChosen ? edge.accent : edge.border, { backgroundColor }]}>
+    <View style={[styles.swatch, { backgroundColor, borderColor: isChosen ? accent : border }]}>
       {(isChosen || isLocked) && <Icon name={isLocked ? 'lock-closed' : 'checkmark'} />}
     </View>
   );

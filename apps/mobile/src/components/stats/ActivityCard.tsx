@@ -3,7 +3,7 @@
 import type { ActivityId, MonthFigures } from '@morning/rules';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { countText } from '../../constants/wording';
+import { countText } from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';

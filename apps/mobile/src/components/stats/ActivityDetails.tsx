@@ -12,10 +12,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { countText, dateText, dayText } from '../../constants/wording';
+import { countText, dateText, dayText } from '../../text/wording';
 import { useToday } from '../../hooks/useRecords';
 import { useActivityFigures } from '../../hooks/useStats';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
@@ -30,7 +30,7 @@ export function ActivityDetails({ activity, month }: ActivityDetailsProps): Reac
   const { lastDone, countMonthBefore, moods } = useActivityFigures(activity.id, month);
   const cutoff = month < monthOf(today) ? ` by the end of ${dateText(month, 'month')}` : '';
   return (
-    <View style={[styles.panel, usePaint().fill.tint]}>
+    <View style={[styles.panel, { backgroundColor: useTheme().tint }]}>
       <AppText>{`Last done${cutoff}: ${lastDone ? dayText(lastDone, today) : 'not yet'}`}</AppText>
       <AppText>
         {`In ${dateText(shiftMonth(month, -1), 'month')}: ${countText(countMonthBefore, 'session')}`}

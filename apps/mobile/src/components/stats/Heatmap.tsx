@@ -12,7 +12,7 @@ import {
   type Palette,
   type Tone,
 } from '../../constants/theme';
-import { dateText } from '../../constants/wording';
+import { dateText } from '../../text/wording';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { layout } from '../common/layout';

@@ -3,7 +3,7 @@
 import { insightsOf, type Insight, type MonthFigures } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countText } from '../../constants/wording';
+import { countText } from '../../text/wording';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -2,10 +2,9 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { dateText } from '../../constants/wording';
+import { dateText } from '../../text/wording';
 import { useStats } from '../../hooks/useStats';
 import { AppText } from '../common/AppText';
-import { BelowTheFold } from '../common/BelowTheFold';
 import { IconButton } from '../common/IconButton';
 import { layout } from '../common/layout';
 import { ActivityCard } from './ActivityCard';
@@ -40,11 +39,9 @@ export function MonthStats(): ReactElement {
   return (
     <>
       <MonthOverview figures={figures} header={stepper} />
-      <BelowTheFold>
-        <ActivityCard figures={figures} />
-        <MoodCard moods={figures.moods} />
-        <InsightList figures={figures} />
-      </BelowTheFold>
+      <ActivityCard figures={figures} />
+      <MoodCard moods={figures.moods} />
+      <InsightList figures={figures} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { Activity, Mood, Tally } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { usePaint } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
@@ -15,7 +15,8 @@ interface TallyBarProps extends Tally<Mood | Activity> {
 }
 
 export function TallyBar({ item, count, outOf, caption }: TallyBarProps): ReactElement {
-  const { fill } = usePaint();
+  const { tint, accent } = useTheme();
+  const width = `${count && (100 * count) / outOf}%` as const;
   return (
     <>
       <Icon name={item.icon} />
@@ -26,10 +27,8 @@ export function TallyBar({ item, count, outOf, caption }: TallyBarProps): ReactE
             {caption}
           </AppText>
         </View>
-        <View style={[styles.bar, fill.tint]}>
-          <View
-            style={[styles.bar, fill.accent, { width: `${count && (100 * count) / outOf}%` }]}
-          />
+        <View style={[styles.bar, { backgroundColor: tint }]}>
+          <View style={[styles.bar, { backgroundColor: accent, width }]} />
         </View>
       </View>
     </>

@@ -13,8 +13,8 @@ import { Screen } from '../../components/common/Screen';
 import { SessionRow } from '../../components/history/SessionRow';
 import type { TabRoutes } from '../../constants/routes.types';
 import { spacing } from '../../constants/theme';
-import { dateText } from '../../constants/wording';
-import { FIRST_ROWS, useHistory } from '../../hooks/useHistory';
+import { dateText } from '../../text/wording';
+import { useHistory } from '../../hooks/useHistory';
 
 const FILTERS = [{ id: null, label: 'All', icon: 'time-outline' } as const, ...ACTIVITIES];
 
@@ -51,7 +51,6 @@ export function HistoryScreen({ route }: BottomTabScreenProps<TabRoutes, 'Histor
         data={sessions}
         renderItem={renderItem}
         onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-        initialNumToRender={FIRST_ROWS}
         windowSize={3}
         contentContainerStyle={[pageStyles.content, styles.list]}
         ListHeaderComponent={

@@ -17,7 +17,7 @@ interface SessionEditorProps {
 }
 
 function SessionEditor({ session, onBack }: SessionEditorProps): ReactElement {
-  const { log, edit, close, problem, leaving } = useSessionEditor(session);
+  const { log, edit, close, leaving } = useSessionEditor(session);
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
   return (
     <LogForm
@@ -27,7 +27,6 @@ function SessionEditor({ session, onBack }: SessionEditorProps): ReactElement {
       log={log}
       onEdit={edit}
       canClearMood
-      problem={problem}
     >
       <ActionBar
         main={{ title: 'Save', onPress: () => close('save') }}
@@ -47,7 +46,7 @@ function SessionEditor({ session, onBack }: SessionEditorProps): ReactElement {
         <Dialog
           title="Discard your changes?"
           message="What you changed here has not been saved."
-          confirm={{ title: 'Discard', onPress: leaving.discard }}
+          destroy={{ title: 'Discard', onPress: leaving.discard }}
           cancel={{ title: 'Keep editing', onPress: leaving.stay }}
         />
       )}

@@ -14,8 +14,8 @@ import { ReadNotices } from '../../components/home/ReadNotices';
 import { SevenDayChart } from '../../components/home/SevenDayChart';
 import { StartCard } from '../../components/home/StartCard';
 import { WeekCard } from '../../components/home/WeekCard';
-import { dateText } from '../../constants/wording';
-import { useGreeting, useProgress } from '../../hooks/useHome';
+import { dateText } from '../../text/wording';
+import { useProgress } from '../../hooks/useHome';
 import { useToday } from '../../hooks/useRecords';
 
 function ProgressCards(): ReactElement {
@@ -43,7 +43,7 @@ function ProgressCards(): ReactElement {
 export function HomeScreen(): ReactElement {
   return (
     <Screen hasGradient>
-      <Page title={useGreeting()} subtitle={dateText(useToday(), 'long')}>
+      <Page title="Your morning" subtitle={dateText(useToday(), 'long')}>
         <StartCard />
         <ReadNotices />
         <FreezeNews />

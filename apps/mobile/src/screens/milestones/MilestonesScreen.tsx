@@ -6,7 +6,7 @@ import { layout } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { MilestoneTile } from '../../components/milestones/MilestoneTile';
-import { countText } from '../../constants/wording';
+import { countText } from '../../text/wording';
 import { useMilestones } from '../../hooks/useMilestones';
 
 export function MilestonesScreen(): ReactElement {

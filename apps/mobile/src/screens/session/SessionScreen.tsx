@@ -43,7 +43,7 @@ export function SessionScreen(): ReactElement | null {
         <Dialog
           title="End this session?"
           message="It stays in your history, but won't count towards your streak."
-          confirm={{ title: 'End session', onPress: endEarly }}
+          destroy={{ title: 'End session', onPress: endEarly }}
           cancel={{ title: 'Keep going', onPress: () => setIsAsking(false) }}
         />
       )}

@@ -2,7 +2,6 @@
 
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { BelowTheFold } from '../../components/common/BelowTheFold';
 import { Page } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { SoundPicker } from '../../components/common/SoundPicker';
@@ -32,10 +31,8 @@ export function SettingsScreen(): ReactElement {
             />
           )}
         </SettingsGroup>
-        <BelowTheFold>
-          <PremiumGroup />
-          <DataGroup />
-        </BelowTheFold>
+        <PremiumGroup />
+        <DataGroup />
       </Page>
     </Screen>
   );

@@ -1,10 +1,16 @@
 /** Turns stored text into values, keeping every part that is valid. */
 
 import type { z } from 'zod/v3';
-import type { Decoded, Slot } from './storage.types';
 
-// Quotes inside JSON strings are escaped, so this marks the end of a record in a list.
-const RECORD_BOUNDARY = '},{"';
+/** What could be made of a stored text, and whether that is all of it. */
+export interface Decoded<Value> {
+  value: Value;
+  isWhole: boolean;
+}
+
+// Quotes inside JSON strings are escaped, so no note can look like the start of a record.
+const RECORD_START = /(?=\{"\w+":)/;
+const FLAT_RECORD = /^\{(?:[^"}]|"[^"\\]*(?:\\.[^"\\]*)*")*\}/;
 
 function parseJson(text: string): unknown {
   try {
@@ -14,38 +20,31 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** The complete records at the start of a list whose text was cut short. */
-function salvageList(text: string): unknown {
-  const pieces = text.split(RECORD_BOUNDARY);
-  for (let count = pieces.length; count > 0; count -= 1) {
-    const start = pieces.slice(0, count).join(RECORD_BOUNDARY);
-    const list = parseJson(`${start}]`) ?? parseJson(`${start}}]`);
-    if (list !== undefined) return list;
-  }
-  return undefined;
+function salvageRecords(text: string): unknown[] {
+  return text.split(RECORD_START).map((piece) => parseJson(FLAT_RECORD.exec(piece)?.[0] ?? ''));
 }
 
-export function decodeText<Value>(slot: Slot<Value>, text: string): Decoded<Value> {
-  const json = parseJson(text);
-  if (json === null) return { value: slot.empty, isWhole: true };
-  if (json !== undefined) return slot.decode(json);
-  return { value: slot.decode(salvageList(text)).value, isWhole: false };
-}
-
+/** An item whose identity has been `seen` counts as damage. */
 export function decodeList<Item>(
-  json: unknown,
+  text: string,
   isItem: (item: unknown) => item is Item,
+  identity: keyof Item,
+  seen = new Set<unknown>(),
 ): Decoded<Item[]> {
-  if (!Array.isArray(json)) return { value: [], isWhole: false };
-  const value = json.filter(isItem);
-  return { value, isWhole: value.length === json.length };
+  const json = parseJson(text);
+  const items: unknown[] = Array.isArray(json) ? json : salvageRecords(text);
+  const value = items
+    .filter(isItem)
+    .filter((item) => !seen.has(item[identity]) && seen.add(item[identity]));
+  return { value, isWhole: items === json && value.length === items.length };
 }
 
 /** Checks each field by itself, so that one bad field does not cost the others. */
 export function decodeFields<Fields>(
-  json: unknown,
+  text: string,
   schemas: { [Name in keyof Fields]: z.ZodType<Fields[Name]> },
 ): Decoded<Partial<Fields>> {
+  const json = parseJson(text);
   if (typeof json !== 'object' || json === null || Array.isArray(json)) {
     return { value: {}, isWhole: false };
   }
@@ -60,6 +59,10 @@ export function decodeFields<Fields>(
   };
 }
 
-export function matches<Item>(schema: z.ZodType<Item>): (item: unknown) => item is Item {
-  return (item): item is Item => schema.safeParse(item).success;
+export function decodeOne<Item>(
+  text: string,
+  isItem: (item: unknown) => item is Item,
+): Decoded<Item | null> {
+  const json = parseJson(text);
+  return isItem(json) ? { value: json, isWhole: true } : { value: null, isWhole: false };
 }

@@ -23,20 +23,25 @@ function idIn<Id>(catalog: readonly { id: Id }[]): z.ZodType<Id> {
   return oneOf(catalog.map(({ id }) => id));
 }
 
+function guardOf<Item>(schema: z.ZodType<Item>): (item: unknown) => item is Item {
+  return (item): item is Item => schema.safeParse(item).success;
+}
+
 const day = z.custom<string>(isDay);
 const instant = z.custom<string>(isInstant);
 
-export const freezeSchema: z.ZodType<StreakFreeze> = z.object({
-  id: z.string(),
-  coveredDate: day,
-  monthKey: z.string().regex(/^\d{4}-\d\d$/),
-  appliedAt: instant,
-});
+export const isFreeze = guardOf<StreakFreeze>(
+  z.object({
+    id: z.string(),
+    coveredDate: day,
+    monthKey: z.string().regex(/^\d{4}-\d\d$/),
+    appliedAt: instant,
+  }),
+);
 
-export const awardSchema: z.ZodType<MilestoneAward> = z.object({
-  hours: z.number().int(),
-  reachedAt: instant,
-});
+export const isAward = guardOf<MilestoneAward>(
+  z.object({ hours: z.number().int(), reachedAt: instant }),
+);
 
 export const settingSchemas: { [Name in keyof Settings]: z.ZodType<Settings[Name]> } = {
   defaultMinutes: oneOf(SESSION_LENGTHS),
@@ -47,16 +52,15 @@ export const settingSchemas: { [Name in keyof Settings]: z.ZodType<Settings[Name
   followSilentSwitch: z.boolean(),
   bestStreak: z.number().int().nonnegative(),
   lastStreakCheckDate: day.nullable(),
-  untoldFreezeDays: z.array(day),
   mutedSessionId: z.string().nullable(),
 };
 
-export const entitlementSchema: z.ZodType<CachedEntitlement | null> = z
-  .object({
+export const isEntitlement = guardOf<CachedEntitlement>(
+  z.object({
     premium: z.boolean(),
     plan: idIn(PLANS).nullable(),
     expiresAt: instant.nullable(),
     inTrial: z.boolean(),
     checkedAt: instant,
-  })
-  .nullable();
+  }),
+);

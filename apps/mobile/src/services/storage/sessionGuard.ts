@@ -14,13 +14,18 @@ const ACTIVITY_IDS = new Set<unknown>(ACTIVITIES.map(({ id }) => id));
 const DAY_IN_EVERY_MONTH = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
 const calendarDay = z.string().date();
 
+/** No phone's clock gives another year, and the calendar code is not made for one. */
+function hasLikelyYear(value: unknown): value is string {
+  return typeof value === 'string' && value >= '1900' && value < '3000';
+}
+
 export function isDay(value: unknown): boolean {
-  if (typeof value !== 'string') return false;
+  if (!hasLikelyYear(value)) return false;
   return DAY_IN_EVERY_MONTH.test(value) || calendarDay.safeParse(value).success;
 }
 
 export function isInstant(value: unknown): boolean {
-  return typeof value === 'string' && value[10] === 'T' && !Number.isNaN(Date.parse(value));
+  return hasLikelyYear(value) && value[10] === 'T' && !Number.isNaN(Date.parse(value));
 }
 
 export function isSession(value: unknown): value is Session {

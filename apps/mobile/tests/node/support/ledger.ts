@@ -1,23 +1,22 @@
 /** What the app has told the user is saved, as named facts that must stay true. */
 
-import type { SessionLog } from '@morning/rules';
-import type { StoredRecords } from '../../../src/services/storage/storage.types';
+import type { Records, SessionLog } from '@morning/rules';
 
 /** `undefined` says that the record is gone. */
 type Fact = string | undefined;
 
 export const logFact = ({ mood, activities, note }: SessionLog) => `${mood}|${activities}|${note}`;
 
-function factsOf({ months, checkIns, freezes, awards }: StoredRecords) {
+function factsOf({ sessions, checkIns, freezes, awards }: Records) {
   const facts = new Map<string, string>();
-  for (const session of Object.values(months).flat()) {
+  for (const session of sessions) {
     const { id, startedAt, localDate, plannedMinutes, status, endedAt } = session;
     facts.set(`start ${id}`, `${startedAt} ${localDate} ${plannedMinutes}`);
     facts.set(`log ${id}`, logFact(session));
     if (status !== 'running') facts.set(`end ${id}`, `${status} ${endedAt}`);
   }
   for (const draft of checkIns) facts.set(`draft ${draft.id}`, logFact(draft));
-  for (const freeze of freezes) facts.set(`freeze ${freeze.coveredDate}`, freeze.appliedAt);
+  for (const freeze of freezes) facts.set(`freeze ${freeze.coveredDate}`, freeze.id);
   for (const award of awards) facts.set(`award ${award.hours}`, award.reachedAt);
   return facts;
 }
@@ -30,21 +29,18 @@ export class Ledger {
     this.allowed.get(name)?.push(fact);
   }
 
-  promise(name: string, fact: Fact) {
-    this.allowed.set(name, [fact]);
-  }
-
   /** Lists the broken promises. With `isSaved`, all that is shown becomes a promise. */
-  audit(records: StoredRecords, isSaved: boolean) {
+  audit(records: Records, isSaved: boolean) {
     const facts = factsOf(records);
     const broken: string[] = [];
     for (const [name, allowed] of this.allowed) {
       const fact = facts.get(name);
       if (!allowed.includes(fact)) broken.push(`${name} is ${fact}, not ${allowed.map(String)}`);
     }
-    // While a check-in is owed its draft is the promise: a failed Save may have stored the log.
-    const open = records.checkIns.map(({ id }) => `log ${id}`);
-    for (const [name, fact] of facts) if (isSaved && !open.includes(name)) this.promise(name, fact);
+    if (!isSaved) return broken;
+    for (const name of [...this.allowed.keys(), ...facts.keys()]) {
+      this.allowed.set(name, [facts.get(name)]);
+    }
     return broken;
   }
 }

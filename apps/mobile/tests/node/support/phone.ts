@@ -1,34 +1,21 @@
 /** Runs the real stores and storage against a disk, a clock and a zone that a test controls. */
 
 import { afterEach, beforeEach, jest } from '@jest/globals';
-import type { SessionLength, SessionLog } from '@morning/rules';
 import { setImmediate } from 'node:timers/promises';
-import { MINUTE } from '../../../../../testing/histories';
 import { Speaker } from '../../support/audioDouble';
+import { Device } from '../../support/deviceDouble';
 import { Disk } from '../../support/storageDouble';
 
-export type App = typeof import('../../../src/store/checkInActions') &
-  typeof import('../../../src/store/lifecycle') &
-  typeof import('../../../src/store/persistence') &
-  typeof import('../../../src/store/purchaseStore') &
-  typeof import('../../../src/store/recordStore') &
-  typeof import('../../../src/store/reviewActions') &
-  typeof import('../../../src/store/sessionActions') &
-  typeof import('../../../src/store/settingsActions');
-
-const STORES = [
-  'checkInActions',
-  'lifecycle',
-  'persistence',
-  'purchaseStore',
-  'recordStore',
-  'reviewActions',
-  'sessionActions',
-  'settingsActions',
-];
+const STORES = ['checkInActions', 'lifecycle', 'purchaseStore', 'recordStore', 'sessionActions'];
 
 // The real libraries hold no state, and loading them once keeps a relaunch fast.
-for (const name of ['@morning/rules', 'zod/v3', 'zustand']) {
+for (const name of [
+  '@morning/rules',
+  'zod/v3',
+  'zustand',
+  'date-fns/format',
+  'date-fns/parseISO',
+]) {
   const library = jest.requireActual(name);
   jest.doMock(name, () => library);
 }
@@ -37,7 +24,7 @@ for (const name of ['chime', 'fireplace', 'forest', 'ocean', 'rain']) {
 }
 
 jest.doMock('expo-av', () => new Speaker().module());
-jest.doMock('expo-haptics', () => ({ impactAsync: async () => {}, ImpactFeedbackStyle: {} }));
+jest.doMock('expo-haptics', () => new Device().haptics());
 
 const SystemFormat = Intl.DateTimeFormat;
 const formats = new Map<string, Intl.DateTimeFormat>();
@@ -61,14 +48,14 @@ export const settle = () => setImmediate();
 export class Phone {
   disk;
   zone = 'UTC';
-  app!: App;
+  /** The actions that the screens call, and the records that they show. */
+  app;
   private ids = 0;
   private onAppState: (state: string) => void = () => undefined;
 
-  constructor(platform: string, time: string, entries: Record<string, string> = {}) {
+  constructor(platform: string, time: string) {
     jest.setSystemTime(Date.parse(time));
     this.disk = new Disk(platform);
-    this.disk.values = new Map(Object.entries(entries));
     const zone = () => this.zone;
     Intl.DateTimeFormat = function (locale?: string, options?: Intl.DateTimeFormatOptions) {
       return formatIn(zone(), locale, options);
@@ -80,7 +67,7 @@ export class Phone {
   }
 
   get sessions() {
-    return this.app.selectSessions(this.state);
+    return this.state.sessions;
   }
 
   get today() {
@@ -122,19 +109,5 @@ export class Phone {
   async foreground() {
     this.onAppState('active');
     await settle();
-  }
-
-  /** Runs a session to zero, which leaves its check-in owed. */
-  async complete(minutes: SessionLength = 60) {
-    this.app.startSession(minutes);
-    await settle();
-    this.pass(minutes * MINUTE);
-    await this.foreground();
-  }
-
-  async recordMorning(log: SessionLog, minutes: SessionLength = 60) {
-    await this.complete(minutes);
-    this.app.editDraft(() => log);
-    return this.app.closeCheckIn('save');
   }
 }

@@ -52,8 +52,8 @@ export class Year {
       if (this.chance(0.05)) await this.buy();
     }
     await this.relaunch();
-    this.tally.freezes += this.phone.state.records.freezes.length;
-    this.tally.awards += this.phone.state.records.awards.length;
+    this.tally.freezes += this.phone.state.freezes.length;
+    this.tally.awards += this.phone.state.awards.length;
   }
 
   private chance(odds: number) {
@@ -74,7 +74,7 @@ export class Year {
 
   private audit() {
     const { state, disk, sessions, today } = this.phone;
-    const broken = this.ledger.audit(state.records, !state.hasUnsavedChanges && !disk.isKilled);
+    const broken = this.ledger.audit(state, !state.isWriteFailing && !disk.isKilled);
     if (sessions.filter(isRunning).length > 1) broken.push('two sessions are running');
     expect(broken.map((text) => `Seed ${this.seed}, ${today}: ${text}`)).toEqual([]);
   }
@@ -88,10 +88,10 @@ export class Year {
       this.tally.launches += 1;
       await phone.launch();
       this.audit();
-      const { freezes, awards, settings } = phone.state.records;
+      const { freezes, awards, settings } = phone.state;
       expect({
         seed,
-        today: phone.state.today,
+        today: phone.state.moment.today,
         streak: streaksOf(phone.sessions, freezes, today).current,
         best: settings.bestStreak ?? 0,
         frozen: freezes.map(({ coveredDate }) => coveredDate).sort(),
@@ -99,7 +99,7 @@ export class Year {
       }).toEqual({ seed, today, ...expected });
     } while (phone.disk.isKilled);
 
-    const isPremium = phone.state.records.entitlement?.premium ?? false;
+    const isPremium = phone.state.entitlement?.premium ?? false;
     if (Date.now() < this.paidUntil) expect(isPremium).toBe(true);
     if (this.wasPremium && !isPremium) this.tally.lapses += 1;
     this.wasPremium = isPremium;
@@ -140,7 +140,7 @@ export class Year {
     for (let first = owed(); first; first = owed()) {
       const typed = this.anyLog();
       ledger.allow(`draft ${first.id}`, logFact(typed));
-      await this.act(phone.app.editDraft(() => typed));
+      await this.act(phone.app.editCheckIn(() => typed));
 
       const draft = owed();
       if (!draft) return;
@@ -148,44 +148,34 @@ export class Year {
       const log = logFact({ ...draft, mood: how === 'save' ? draft.mood : null });
       ledger.allow(`log ${draft.id}`, log);
       ledger.allow(`draft ${draft.id}`, undefined);
-      await this.act(phone.app.closeCheckIn(how), (reply) => {
-        if (typeof reply === 'string') return;
-        this.tally.checkIns += 1;
-        ledger.promise(`log ${draft.id}`, log);
-        ledger.promise(`draft ${draft.id}`, undefined);
-      });
+      this.tally.checkIns += 1;
+      await this.act(phone.app.closeCheckIn(draft.id, how));
     }
   }
 
   private async correct() {
     const { sessions, state } = this.phone;
     const session = this.pick(this.chance(0.7) ? sessions.slice(0, 2) : sessions);
-    if (!session || isRunning(session) || state.records.checkIns.length > 0) return;
+    if (!session || isRunning(session) || state.checkIns.length > 0) return;
     await (this.chance(0.7) ? this.edit(session) : this.remove(session));
   }
 
   private edit(session: Session) {
     const log = this.anyLog();
     this.ledger.allow(`log ${session.id}`, logFact(log));
-    return this.act(this.phone.app.editSession(session, log), (isSaved) => {
-      if (!isSaved) return;
-      this.tally.edits += 1;
-      this.ledger.promise(`log ${session.id}`, logFact(log));
-    });
+    this.tally.edits += 1;
+    return this.act(this.phone.app.editSession(session, log));
   }
 
   private remove(session: Session) {
     const names = ['start', 'end', 'log'].map((part) => `${part} ${session.id}`);
     for (const name of names) this.ledger.allow(name, undefined);
-    return this.act(this.phone.app.deleteSession(session), (isSaved) => {
-      if (!isSaved) return;
-      this.tally.deletions += 1;
-      for (const name of names) this.ledger.promise(name, undefined);
-    });
+    this.tally.deletions += 1;
+    return this.act(this.phone.app.deleteSession(session.id));
   }
 
   private async buy() {
-    if (this.phone.state.records.entitlement?.premium) return;
+    if (this.phone.state.entitlement?.premium) return;
     this.paidUntil = 0;
     await this.act(this.phone.app.buyPlan('monthly'), (outcome) => {
       if (outcome !== 'premium') return;

@@ -1,19 +1,20 @@
 import { describe, expect, test } from '@jest/globals';
 import { runEnding, sessionOn, TODAY } from '../../../testing/histories';
 import { awardsDue, awardsReachedBy, type Session } from '../src';
-import { recordsOf, reviewOn, openOn, frozenDays, streakIn } from './support/reviewing';
+import { recordsOf, openOn, frozenDays, streakIn } from './support/records';
 
 describe('a running session', () => {
   const running = sessionOn(TODAY, { status: 'running' });
 
   test('goes on before zero', () => {
-    expect(reviewOn(recordsOf([running], TODAY), TODAY, '06:59').ended).toEqual([]);
+    expect(openOn(recordsOf([running], TODAY), TODAY, '06:59').sessions).toEqual([running]);
   });
 
   test('is completed past its end, and counts for the best streak and awards at once', () => {
     const endedAt = '2027-01-06T07:00:00.000Z';
-    expect(reviewOn(recordsOf([running], TODAY), TODAY, '07:01')).toMatchObject({
-      ended: [{ status: 'completed', endedAt }],
+    expect(openOn(recordsOf([running], TODAY), TODAY, '07:01')).toMatchObject({
+      sessions: [{ status: 'completed', endedAt }],
+      checkIns: [{ id: running.id }],
       settings: { bestStreak: 1 },
       awards: [{ hours: 1, reachedAt: endedAt }],
     });
@@ -21,12 +22,13 @@ describe('a running session', () => {
 
   test('that reached zero is completed even after the clock is set back', () => {
     const records = recordsOf([running], TODAY, { checkIns: [running] });
-    expect(reviewOn(records, TODAY, '06:10').ended).toMatchObject([{ status: 'completed' }]);
+    expect(openOn(records, TODAY, '06:10').sessions).toMatchObject([{ status: 'completed' }]);
   });
 
   test('is ended by a later start', () => {
     const later = sessionOn(TODAY, { status: 'running', startedAt: `${TODAY}T06:10:00.000Z` });
-    expect(reviewOn(recordsOf([running, later], TODAY), TODAY, '06:20').ended).toMatchObject([
+    expect(openOn(recordsOf([running, later], TODAY), TODAY, '06:20').sessions).toMatchObject([
+      later,
       { id: running.id, status: 'abandoned', endedAt: later.startedAt },
     ]);
   });
@@ -72,7 +74,7 @@ describe('awards', () => {
 
   test('each threshold is dated by the session that crossed it', () => {
     const sessions = runEnding(TODAY, 501);
-    expect(reviewOn(recordsOf(sessions, TODAY)).awards).toEqual(
+    expect(openOn(recordsOf(sessions, TODAY)).awards).toEqual(
       [1, 5, 10, 25, 50, 100, 250, 500].map((hours) => ({
         hours,
         reachedAt: sessions[hours - 1]?.endedAt,
@@ -81,7 +83,7 @@ describe('awards', () => {
   });
 
   test('sessions ended early earn none', () => {
-    expect(reviewOn(recordsOf(runEnding(TODAY, 9, { status: 'abandoned' }), TODAY)).awards).toEqual(
+    expect(openOn(recordsOf(runEnding(TODAY, 9, { status: 'abandoned' }), TODAY)).awards).toEqual(
       [],
     );
   });

@@ -4,22 +4,19 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Themed } from './Themed';
 
-interface DeadEndProps {
+interface FailurePageProps {
   title: string;
   hint: string;
   onRetry?: () => void;
 }
 
-export function DeadEnd({ title, hint, onRetry }: DeadEndProps): ReactElement {
+export function FailurePage({ title, hint, onRetry }: FailurePageProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.centre}>
-      <Themed>
-        <EmptyState icon="cloudy-night-outline" title={title} hint={hint}>
-          {onRetry && <Button title="Try again" onPress={onRetry} />}
-        </EmptyState>
-      </Themed>
+      <EmptyState icon="cloudy-night-outline" title={title} hint={hint}>
+        {onRetry && <Button title="Try again" onPress={onRetry} />}
+      </EmptyState>
     </ScrollView>
   );
 }

@@ -7,10 +7,10 @@ import {
   monthOf,
   streaksOf,
   type Day,
-  type ReviewInput,
+  type Records,
   type Session,
 } from '../src';
-import { PREMIUM, recordsOf, reviewOn, openOn, frozenDays } from './support/reviewing';
+import { PREMIUM, recordsOf, openOn, frozenDays } from './support/records';
 
 describe('over any run of days', () => {
   const steps = fc.array(
@@ -29,9 +29,7 @@ describe('over any run of days', () => {
     { minLength: 10, maxLength: 60, size: 'max' },
   );
 
-  function forEachOpening(
-    check: (before: ReviewInput, after: ReviewInput, today: Day) => void,
-  ): void {
+  function forEachOpening(check: (before: Records, after: Records, today: Day) => void): void {
     const property = fc.property(steps, (plan) => {
       const days = daysFrom('2026-12-20', plan.length);
       let records = recordsOf([], null);
@@ -59,22 +57,18 @@ describe('over any run of days', () => {
     });
   });
 
-  test('reviewing twice changes nothing', () => {
+  test('opening twice changes nothing, so nothing is written', () => {
     forEachOpening((_, after, today) => {
-      expect(reviewOn(after, today, '06:30')).toEqual({
-        ended: [],
-        freezes: [],
-        settings: {},
-        awards: [],
-      });
+      const again = openOn(after, today, '06:30');
+      for (const part of Object.keys(after)) expect(again[part]).toBe(after[part]);
     });
   });
 
   test('the best streak never falls, nor lags the current one', () => {
     forEachOpening((before, after, today) => {
       const { current } = streaksOf(after.sessions, after.freezes, today);
-      expect(after.settings.bestStreak).toBeGreaterThanOrEqual(
-        Math.max(before.settings.bestStreak, current),
+      expect(after.settings.bestStreak ?? 0).toBeGreaterThanOrEqual(
+        Math.max(before.settings.bestStreak ?? 0, current),
       );
     });
   });

@@ -1,0 +1,3 @@
+/** The one place that chooses what sells premium. */
+
+export { localPurchaseService as purchaseService } from './localPurchaseService';

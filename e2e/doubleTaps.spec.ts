@@ -1,0 +1,124 @@
+/** A double tap on any control that opens or closes something does just what one tap does. */
+
+import type { Locator } from '@playwright/test';
+import { MINUTE, TODAY, variedHistory, type Seed } from '../testing/histories';
+import { App, expect, test } from './support/app';
+
+type Journey = (app: App, tap: (control: Locator) => Promise<void>) => Promise<void>;
+
+const GAP_MS = 120;
+const START = Date.parse(`${TODAY}T06:05:00Z`);
+const SEED: Seed = { sessions: variedHistory('2027-01-05', 40, 3) };
+
+const JOURNEYS: Record<string, Journey> = {
+  async 'a morning'(app, tap) {
+    for (const way of [app.radio('Rain'), app.radio('No sound'), app.button('Close')]) {
+      await tap(app.button(/^Sound/));
+      await tap(way);
+    }
+    for (const name of ['Start', 'End early', 'Keep going', 'End early', 'End session']) {
+      await tap(app.button(name));
+    }
+    for (const [index, name] of ['Skip', 'Save'].entries()) {
+      await tap(app.button('Start'));
+      await app.page.clock.setFixedTime(START + (index + 1) * 61 * MINUTE);
+      await app.radio('Calm').press('Space');
+      await tap(app.button(name));
+    }
+  },
+
+  async History(app, tap) {
+    await tap(app.tab('History'));
+    for (const row of [0, 1, 2, 3]) {
+      await tap(app.rows.nth(row));
+      await tap(app.button('Back'));
+    }
+    await tap(app.rows.nth(1));
+    await app.checkbox('Read').press('Space');
+    for (const name of ['Back', 'Keep editing', 'Delete', 'Keep session', 'Save']) {
+      await tap(app.button(name));
+    }
+    await tap(app.rows.nth(1));
+    for (const name of ['Delete', 'Delete session']) await tap(app.button(name));
+  },
+
+  async 'premium and Settings'(app, tap) {
+    for (const sound of ['Forest', 'Ocean', 'Fireplace']) {
+      await tap(app.button(/^Sound/));
+      await tap(app.radio(`${sound}, locked`));
+      await tap(app.button('Close'));
+    }
+    await tap(app.tab('Settings'));
+    for (const way of [app.radio(/^Midnight/), app.radio(/^Ocean/), app.button(/^Plan/)]) {
+      await tap(way);
+      await tap(app.button('Close'));
+    }
+    await tap(app.tab('Stats'));
+    for (const name of ['Unlock', 'Buy']) await tap(app.button(name));
+    await tap(app.tab('Settings'));
+    for (const name of ['Delete all data', 'Cancel', 'Delete all data'])
+      await tap(app.button(name));
+    await app.page.getByRole('textbox').fill('DELETE');
+    await tap(app.button('Delete everything'));
+  },
+};
+
+/** What is shown, typed into and stored after each step of a journey. */
+async function travel(app: App, journey: Journey, taps: number): Promise<object[]> {
+  const { page } = app;
+  const cdp = await page.context().newCDPSession(page);
+  const states: object[] = [];
+  await app.open(SEED);
+  await page.clock.setFixedTime(START);
+  await journey(app, async (control) => {
+    await control.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    for (let count = 0; count < taps; count += 1) {
+      // Events are given their time, so that a busy machine cannot stretch the gap.
+      await page.evaluate(
+        (value) => void Object.defineProperty(Event.prototype, 'timeStamp', { value }),
+        (states.length + 1) * 1000 + count * GAP_MS,
+      );
+      await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+      await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      await page.waitForTimeout(GAP_MS);
+    }
+    const shown = await page.locator('body').ariaSnapshot();
+    states.push({
+      after: String(control),
+      // Toasts come and go, and a list draws its lower rows, in their own time.
+      shown: shown
+        .replace(/^.*- status[^]*$/m, '')
+        .split('\n')
+        .slice(0, (await app.rows.first().isVisible()) ? 14 : undefined),
+      dialogs: await page.getByRole('dialog').allInnerTexts(),
+      isTyping: await page.locator('textarea:focus').count(),
+      stored: await page.evaluate(() =>
+        JSON.stringify(Object.entries(localStorage).sort()).replace(
+          /[\da-f]{8}-[\da-f-]{27}|checkedAt[^,}]*/g,
+          '',
+        ),
+      ),
+    });
+  });
+  return states;
+}
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 375, height: 667 },
+]) {
+  test.describe(`at ${viewport.width} by ${viewport.height}`, () => {
+    test.use({ viewport });
+
+    for (const [name, journey] of Object.entries(JOURNEYS)) {
+      test(`double taps through ${name}`, async ({ app, browser }) => {
+        const other = await browser.newPage();
+        const single = await travel(new App(other), journey, 1);
+        await other.close();
+        expect(await travel(app, journey, 2)).toEqual(single);
+      });
+    }
+  });
+}
