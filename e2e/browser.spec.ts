@@ -1,6 +1,5 @@
-/** Second tabs, dialogs, scroll positions and dimming. */
+/** Second tabs, dialogs, themes and dimming. */
 
-import { runEnding, TODAY } from '../testing/histories';
 import { App, expect, test } from './support/app';
 
 test("two tabs keep each other's sessions", async ({ app, context }) => {
@@ -32,25 +31,6 @@ test('a tap outside a dialog cancels it, and one inside does not', async ({ app,
   await page.touchscreen.tap(30, 60);
   await expect(app.button('Keep going')).toBeHidden();
   await expect(app.timer).toBeVisible();
-});
-
-test('History keeps its place and its filter after an edit', async ({ app }) => {
-  const sessions = runEnding('2027-01-05', 30, { activities: ['read'] });
-  await app.open({ sessions }, `${TODAY}T08:00Z`);
-  await app.goTo('History');
-  await app.radio('Read').tap();
-  const row = app.button(/^Sunday, 27 December 2026/);
-  await row.scrollIntoViewIfNeeded();
-  await expect(app.radio('Read')).not.toBeInViewport();
-  const place = await row.boundingBox();
-
-  await row.tap();
-  await app.radio('Focused').tap();
-  await app.button('Save').tap();
-
-  await expect(row).toContainText('Focused');
-  await expect.poll(() => row.boundingBox()).toEqual(place);
-  await expect(app.radio('Read')).toBeChecked();
 });
 
 test('a covered tab is out of reach of the keyboard and screen readers', async ({ app, page }) => {

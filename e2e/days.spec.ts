@@ -132,5 +132,6 @@ test('1,500 sessions with full notes in Japanese all load', async ({ app }) => {
   await app.expectStreaks(1500, 1500);
   await app.goTo('History');
   await app.rows.first().tap();
+  await app.button('Edit').tap();
   await expect(app.text('Limit reached · 2,000 / 2,000')).toBeVisible();
 });

@@ -25,6 +25,10 @@ const JOURNEYS: Record<string, Journey> = {
       await app.radio('Calm').press('Space');
       await tap(app.button(name));
     }
+    for (const way of [/^Today is done/, /^Tuesday, 5 January/]) {
+      await tap(app.button(way));
+      await tap(app.button('Back'));
+    }
   },
 
   async History(app, tap) {
@@ -34,12 +38,20 @@ const JOURNEYS: Record<string, Journey> = {
       await tap(app.button('Back'));
     }
     await tap(app.rows.nth(1));
-    await app.checkbox('Read').press('Space');
-    for (const name of ['Back', 'Keep editing', 'Delete', 'Keep session', 'Save']) {
+    for (const names of [
+      ['Cancel', 'Discard'],
+      ['Back', 'Keep editing', 'Save'],
+    ]) {
+      await tap(app.button('Edit'));
+      await app.checkbox('Read').press('Space');
+      for (const name of names) await tap(app.button(name));
+    }
+    for (const name of ['Edit', 'Back', 'Delete', 'Keep session', 'Delete', 'Delete session']) {
       await tap(app.button(name));
     }
-    await tap(app.rows.nth(1));
-    for (const name of ['Delete', 'Delete session']) await tap(app.button(name));
+    for (const name of ['Go to month', 'Close', 'Go to month', /^December 2026/, /^Show January/]) {
+      await tap(app.button(name));
+    }
   },
 
   async 'premium and Settings'(app, tap) {
@@ -54,7 +66,9 @@ const JOURNEYS: Record<string, Journey> = {
       await tap(app.button('Close'));
     }
     await tap(app.tab('Stats'));
-    for (const name of ['Unlock', 'Buy']) await tap(app.button(name));
+    for (const name of ['Unlock', 'Buy', /^Monday, 4 January/, 'Back']) await tap(app.button(name));
+    for (const name of ['Breathed', 'Stretched']) await tap(app.radio(name));
+    await tap(app.button('See Stretched in History'));
     await tap(app.tab('Settings'));
     for (const name of ['Delete all data', 'Cancel', 'Delete all data'])
       await tap(app.button(name));

@@ -89,13 +89,19 @@ export class App {
     return this.page.getByTestId('session-row');
   }
 
+  get checkInTitle(): Locator {
+    return this.text(/^\d\d screen-free minutes$/);
+  }
+
   get timer(): Locator {
     return this.page.getByRole('timer');
   }
 
-  /** The seven-day chart, when it gives this day these minutes. */
+  /** A day of the seven-day chart, when it has these minutes. */
   chartWith(day: string, minutes: number): Locator {
-    return this.page.getByRole('img', { name: `${day}: ${minutes} minutes` });
+    return this.page
+      .getByTestId('day-column')
+      .and(this.page.getByLabel(`${day}: ${minutes} minutes`));
   }
 
   tab(name: string): Locator {
@@ -125,7 +131,7 @@ export class App {
     const [minutes = 0, seconds = 0] = (await this.timer.innerText()).split(':').map(Number);
     await this.page.clock.fastForward(minutes * MINUTE + (seconds - 2) * 1000);
     await this.page.clock.runFor(2000);
-    await this.text('How was your morning?').waitFor();
+    await this.checkInTitle.waitFor();
   }
 
   async completeMorning(minutes = 60): Promise<void> {

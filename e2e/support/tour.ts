@@ -1,6 +1,6 @@
 /** Visits every screen and dialog, for checks that hold on all of them. */
 
-import type { ThemeId } from '@morning/rules';
+import { ACTIVITIES, type ThemeId } from '@morning/rules';
 import { variedHistory, type Seed } from '../../testing/histories';
 import type { App } from './app';
 
@@ -8,11 +8,16 @@ export const TOUR_TIME = '2027-01-21T06:05:00Z';
 
 export const YEAR_PLAN = { plan: 'annual', expiresAt: '2027-09-01T06:00:00.000Z' } as const;
 
+const NOTE =
+  'Frost on the roofs. Took the long way round the park and left the phone on the kitchen table.\n\n' +
+  'Two chapters with the first coffee.\n\nTomorrow: shoes by the door.';
+
+/** It ends on a missed day, which a freeze covers at launch. */
 export function yearOfHistory(themeId: ThemeId): Seed {
   return {
-    sessions: variedHistory('2027-01-20', 365, 11),
+    sessions: variedHistory('2027-01-19', 365, 11),
     premium: YEAR_PLAN,
-    settings: { themeId },
+    settings: { themeId, lastStreakCheckDate: '2027-01-19' },
   };
 }
 
@@ -46,20 +51,29 @@ export async function tour(app: App, visit: (name: string) => Promise<void>): Pr
   await app.button('Keep going').tap();
   await app.runOut();
   await app.radio('Calm').tap();
-  await app.checkbox('Stretched').tap();
-  await app.checkbox('Read').tap();
   await visit('check-in');
+  for (const { label } of ACTIVITIES) await app.checkbox(label).tap();
+  await app.note.fill(NOTE);
+  await visit('check-in-filled');
   await app.button('Save').tap();
   await app.button('Start').waitFor();
   await visit('saved');
   await page.clock.fastForward(10_000);
 
   await app.goTo('History');
+  await app.radio('Meditated').tap();
+  await visit('history-filtered');
   await app.rows.first().tap();
   await visit('session-detail');
+  await app.button('Edit').tap();
+  await visit('session-edit');
+  await app.button('Cancel').tap();
   await app.button('Back').tap();
+  await app.button('Go to month').tap();
+  await visit('month-dialog');
+  await app.button('Close').tap();
 
   await app.goTo('Stats');
-  await app.button(/^(Unlock|Read: )/).tap();
+  await app.button('Unlock').or(app.radio('Stretched')).tap();
   await visit('stats-opened');
 }

@@ -1,4 +1,4 @@
-/** The fixed choices of the app. List order is display order; icons are Ionicons names. */
+/** The fixed choices of the app. List order is display order; icons are MaterialCommunityIcons. */
 
 export const SESSION_LENGTHS = [45, 60, 90] as const;
 
@@ -6,16 +6,16 @@ export const WEEKLY_GOALS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 export const MOODS = [
   { id: 'calm', label: 'Calm', icon: 'water-outline' },
-  { id: 'focused', label: 'Focused', icon: 'locate-outline' },
-  { id: 'energized', label: 'Energized', icon: 'flash-outline' },
+  { id: 'focused', label: 'Focused', icon: 'target' },
+  { id: 'energized', label: 'Energized', icon: 'lightning-bolt-outline' },
 ] as const;
 
 export const ACTIVITIES = [
-  { id: 'stretched', label: 'Stretched', icon: 'body-outline' },
-  { id: 'meditated', label: 'Meditated', icon: 'flower-outline' },
-  { id: 'read', label: 'Read', icon: 'book-outline' },
-  { id: 'walked', label: 'Walked', icon: 'walk-outline' },
-  { id: 'breathed', label: 'Breathed', icon: 'leaf-outline' },
+  { id: 'stretched', label: 'Stretched', icon: 'yoga' },
+  { id: 'meditated', label: 'Meditated', icon: 'meditation' },
+  { id: 'read', label: 'Read', icon: 'book-open-page-variant-outline' },
+  { id: 'walked', label: 'Walked', icon: 'walk' },
+  { id: 'breathed', label: 'Breathed', icon: 'weather-windy' },
 ] as const;
 
 export const THEMES = [
@@ -28,11 +28,11 @@ export const THEMES = [
 ] as const;
 
 export const SOUNDS = [
-  { id: 'rain', label: 'Rain', icon: 'rainy-outline', premium: false },
-  { id: 'forest', label: 'Forest', icon: 'trail-sign-outline', premium: true },
-  { id: 'ocean', label: 'Ocean', icon: 'boat-outline', premium: true },
-  { id: 'fireplace', label: 'Fireplace', icon: 'bonfire-outline', premium: true },
-  { id: null, label: 'No sound', icon: 'volume-mute-outline', premium: false },
+  { id: 'rain', label: 'Rain', icon: 'weather-pouring', premium: false },
+  { id: 'forest', label: 'Forest', icon: 'pine-tree', premium: true },
+  { id: 'ocean', label: 'Ocean', icon: 'waves', premium: true },
+  { id: 'fireplace', label: 'Fireplace', icon: 'fireplace', premium: true },
+  { id: null, label: 'No sound', icon: 'volume-off', premium: false },
 ] as const;
 
 export const PLANS = [

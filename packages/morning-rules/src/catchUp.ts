@@ -1,11 +1,9 @@
 /** What opening the app brings up to date: the running session, freezes, best streak, awards. */
 
-import { monthOf, shiftDay } from './days';
-import { coverMissedDays, FREEZES_PER_MONTH } from './freezes';
+import { checkMissedDays, type Doubts } from './freezeCheck';
 import { findSession, withSession } from './history';
 import { awardsDue } from './milestones';
-import { FREEZES, isLocked } from './premium';
-import type { Day, Moment, ReadFault, Records } from './records.types';
+import type { Moment, Records } from './records.types';
 import { currentDrafts } from './sessionLog';
 import { streaksOf } from './streak';
 import { deadlineOf, endSession, isCompleted, isRunning } from './timer';
@@ -27,36 +25,8 @@ function settleRunning(records: Records, now: number): Records {
   return { ...records, sessions, checkIns };
 }
 
-/** A day whose records could not be read may only look missed, so its check has to wait. */
-function mustWait(faults: readonly ReadFault[], first: Day): boolean {
-  // A live streak can reach back across two months' freezes.
-  const reach = monthOf(shiftDay(first, -2 * FREEZES_PER_MONTH - 1));
-  return faults.some(
-    ({ part, month, kind }) =>
-      kind === 'unavailable' &&
-      (month ? month >= reach : ['freezes', 'settings', 'entitlement'].includes(part)),
-  );
-}
-
-function spendFreezes(records: Records, moment: Moment, faults: readonly ReadFault[]): Records {
-  const { sessions, freezes, settings, entitlement } = records;
-  const first = settings.lastStreakCheckDate;
-  const runningDay = sessions.find(isRunning)?.localDate ?? moment.today;
-  const until = runningDay < moment.today ? runningDay : moment.today;
-  if (first === until || mustWait(faults, first ?? until)) return records;
-  const added =
-    !first || isLocked(FREEZES, entitlement)
-      ? []
-      : coverMissedDays(sessions, freezes, { first, until }, moment.now);
-  return {
-    ...records,
-    freezes: added.length > 0 ? [...freezes, ...added] : freezes,
-    settings: { ...settings, lastStreakCheckDate: until },
-  };
-}
-
 function raiseBestStreak(records: Records, moment: Moment): Records {
-  const { longest } = streaksOf(records.sessions, records.freezes, moment.today);
+  const { longest } = streaksOf(records, moment);
   if (longest <= (records.settings.bestStreak ?? 0)) return records;
   return { ...records, settings: { ...records.settings, bestStreak: longest } };
 }
@@ -70,8 +40,9 @@ function grantAwards(records: Records): Records {
 }
 
 /** Safe to repeat, so the next launch finishes whatever a kill cut short. */
-export function catchUp(records: Records, moment: Moment, faults: readonly ReadFault[]): Records {
-  const checkIns = currentDrafts(records.checkIns, records.sessions, faults);
-  const settled = settleRunning({ ...records, checkIns }, moment.now);
-  return grantAwards(raiseBestStreak(spendFreezes(settled, moment, faults), moment));
+export function catchUp(records: Records, moment: Moment, doubts: Doubts): Records {
+  const checkIns = currentDrafts(records.checkIns, records.sessions, doubts.faults);
+  const edits = currentDrafts(records.edits, records.sessions, doubts.faults);
+  const settled = settleRunning({ ...records, checkIns, edits }, moment.now);
+  return grantAwards(raiseBestStreak(checkMissedDays(settled, moment, doubts), moment));
 }

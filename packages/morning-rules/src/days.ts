@@ -8,11 +8,30 @@ import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import type { Day, Month } from './records.types';
 
+export const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
 const ZERO = '0'.charCodeAt(0);
 
 function toDay(date: Date): Day {
   return formatISO(date, { representation: 'date' });
+}
+
+/** What a clock that far east of UTC reads at that time. */
+export function wallClockAt(
+  time: number,
+  utcOffsetMinutes: number,
+): { day: Day; hour: number; minute: number } {
+  const date = new Date(time + utcOffsetMinutes * MS_PER_MINUTE);
+  const day = date.toISOString().slice(0, 10);
+  return { day, hour: date.getUTCHours(), minute: date.getUTCMinutes() };
+}
+
+export function earlierOf(a: Day | Month, b: Day | Month): Day | Month {
+  return a < b ? a : b;
+}
+
+export function laterOf(a: Day | Month, b: Day | Month): Day | Month {
+  return a > b ? a : b;
 }
 
 export function shiftDay(day: Day, days: number): Day {

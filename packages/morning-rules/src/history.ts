@@ -1,10 +1,16 @@
 /** The order of sessions, and look-ups in a history that is sorted newest first. */
 
 import type { ActivityId } from './catalog';
-import type { Session } from './records.types';
+import { monthOf } from './days';
+import type { Month, Session } from './records.types';
 import { isRunning } from './timer';
 
 type Dated = Pick<Session, 'localDate' | 'startedAt'>;
+
+export interface MonthSection {
+  month: Month;
+  data: Session[];
+}
 
 export function byNewest(a: Dated, b: Dated): number {
   if (a.localDate !== b.localDate) return a.localDate < b.localDate ? 1 : -1;
@@ -39,10 +45,33 @@ export function listedSessions(
   );
 }
 
-/** The activities of the latest session before this one that has any. */
-export function activitiesLastTime(history: readonly Session[], session: Dated): ActivityId[] {
-  const earlier = history.find(
-    (other) => other.activities.length > 0 && byNewest(session, other) < 0,
+export function sessionsOfMonth(history: readonly Session[], month: Month): Session[] {
+  return listedSessions(history.filter(({ localDate }) => localDate.startsWith(month)));
+}
+
+/** Only the months that have something to list. */
+export function monthSections(
+  history: readonly Session[],
+  activity: ActivityId | null,
+): MonthSection[] {
+  const sections: MonthSection[] = [];
+  for (const session of listedSessions(history, activity)) {
+    const last = sections.at(-1);
+    if (last && session.localDate.startsWith(last.month)) last.data.push(session);
+    else sections.push({ month: monthOf(session.localDate), data: [session] });
+  }
+  return sections;
+}
+
+/** The latest session before this one that has the activity, or without one named, any. */
+export function lastTimeBefore(
+  history: readonly Session[],
+  session: Dated,
+  activity?: ActivityId,
+): Session | undefined {
+  return history.find(
+    (other) =>
+      (activity ? other.activities.includes(activity) : other.activities.length > 0) &&
+      byNewest(session, other) < 0,
   );
-  return earlier?.activities ?? [];
 }

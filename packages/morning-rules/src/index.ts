@@ -1,8 +1,10 @@
 /** Every rule of the app as pure functions: no React, no storage, and the time passed in. */
 
+export * from './activityStory';
 export * from './catalog';
 export * from './catchUp';
 export * from './days';
+export * from './daySummaries';
 export * from './freezes';
 export * from './history';
 export * from './insights';

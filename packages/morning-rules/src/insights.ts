@@ -1,7 +1,7 @@
 /** The up to three things worth saying about a month. */
 
 import { weekdayOf } from './days';
-import { MIN_SAMPLE, totalOf, type MonthFigures, type Tally } from './monthFigures';
+import { leadersOf, MIN_SAMPLE, totalOf, type MonthFigures, type Tally } from './monthFigures';
 
 export const WEEKDAYS = [
   'Monday',
@@ -14,7 +14,6 @@ export const WEEKDAYS = [
 ] as const;
 
 const MIN_BEST_WEEKDAY_COUNT = 2;
-const MAX_TIED_LEADERS = 2;
 
 export interface Insight {
   kind: 'mood' | 'weekday' | 'activity';
@@ -23,15 +22,14 @@ export interface Insight {
   count: number;
 }
 
-function leadersOf(kind: Insight['kind'], tallies: readonly Tally<{ label: string }>[]): Insight {
-  const count = Math.max(...tallies.map((tally) => tally.count));
-  const leaders = tallies.filter((tally) => tally.count === count).map(({ item }) => item.label);
-  return { kind, leaders, count };
+function insightFrom(kind: Insight['kind'], tallies: readonly Tally<{ label: string }>[]): Insight {
+  const leaders = leadersOf(tallies);
+  return { kind, leaders: leaders.map(({ item }) => item.label), count: leaders[0]?.count ?? 0 };
 }
 
 export function insightsOf({ days, moods, activities, withActivities }: MonthFigures): Insight[] {
-  const counted = days.filter(({ shade }) => shade === 'complete').map(({ day }) => weekdayOf(day));
-  const bestDay = leadersOf(
+  const counted = days.filter(({ state }) => state === 'complete').map(({ day }) => weekdayOf(day));
+  const bestDay = insightFrom(
     'weekday',
     WEEKDAYS.map((label, weekday) => ({
       item: { label },
@@ -40,9 +38,9 @@ export function insightsOf({ days, moods, activities, withActivities }: MonthFig
   );
 
   const insights: Insight[] = [];
-  if (totalOf(moods) >= MIN_SAMPLE) insights.push(leadersOf('mood', moods));
+  if (totalOf(moods) >= MIN_SAMPLE) insights.push(insightFrom('mood', moods));
   if (counted.length >= MIN_SAMPLE && bestDay.count >= MIN_BEST_WEEKDAY_COUNT)
     insights.push(bestDay);
-  if (withActivities >= MIN_SAMPLE) insights.push(leadersOf('activity', activities));
-  return insights.filter(({ leaders }) => leaders.length <= MAX_TIED_LEADERS);
+  if (withActivities >= MIN_SAMPLE) insights.push(insightFrom('activity', activities));
+  return insights.filter(({ leaders }) => leaders.length > 0);
 }

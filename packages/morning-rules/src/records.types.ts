@@ -10,10 +10,11 @@ export type Month = string;
 /** An ISO 8601 date and time. */
 export type Instant = string;
 
-/** The present: epoch milliseconds, and the day that they fall on in the device's zone. */
+/** The present: epoch milliseconds, and the device's day and zone at that time. */
 export interface Moment {
   now: number;
   today: Day;
+  utcOffsetMinutes: number;
 }
 
 /** What the user tells of a session. */
@@ -30,6 +31,8 @@ export interface Session extends SessionLog {
   endedAt: Instant | null;
   status: 'running' | 'completed' | 'abandoned';
   localDate: Day;
+  /** How far east of UTC the device's zone was at the start. */
+  utcOffsetMinutes?: number;
   soundId: SoundId | null;
   updatedAt: Instant;
 }
@@ -63,11 +66,16 @@ export interface Records {
   sessions: readonly Session[];
   /** Copies of the sessions whose check-in is owed, each with its draft as its log. */
   checkIns: readonly Session[];
+  /** Likewise, the sessions with an unsaved edit. */
+  edits: readonly Session[];
   freezes: readonly StreakFreeze[];
   awards: readonly MilestoneAward[];
   settings: Partial<Settings>;
   entitlement: CachedEntitlement | null;
 }
+
+/** What decides how each day went. */
+export type DayRecords = Pick<Records, 'sessions' | 'freezes'>;
 
 /** A part of the records that did not load whole. */
 export interface ReadFault {

@@ -18,26 +18,26 @@ export function activitiesIn(ids: readonly ActivityId[]): Activity[] {
   return ACTIVITIES.filter(({ id }) => ids.includes(id));
 }
 
-function inOrder(ids: readonly ActivityId[]): ActivityId[] {
+export function inCatalogOrder(ids: readonly ActivityId[]): ActivityId[] {
   return activitiesIn(ids).map(({ id }) => id);
 }
 
 export function toggleActivity(ids: readonly ActivityId[], id: ActivityId): ActivityId[] {
-  return inOrder(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+  return inCatalogOrder(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 }
 
 export function withLog(session: Session, log: SessionLog, now: number): Session {
   const { mood, activities, note } = log;
   // Always later than before, whatever the clock says: that is how a draft is known to be outdated.
   const updatedAt = new Date(Math.max(now, Date.parse(session.updatedAt) + 1)).toISOString();
-  return { ...session, mood, activities: inOrder(activities), note, updatedAt };
+  return { ...session, mood, activities: inCatalogOrder(activities), note, updatedAt };
 }
 
 export function isSameLog(a: SessionLog, b: SessionLog): boolean {
   return (
     a.mood === b.mood &&
     a.note === b.note &&
-    inOrder(a.activities).join() === inOrder(b.activities).join()
+    inCatalogOrder(a.activities).join() === inCatalogOrder(b.activities).join()
   );
 }
 

@@ -1,7 +1,8 @@
 /** Runs of consecutive counted days. */
 
-import { dayNumber } from './days';
-import type { Day, Session, StreakFreeze } from './records.types';
+import { dayNumber, laterOf } from './days';
+import type { Day, DayRecords, Moment, Session } from './records.types';
+import { hasBegun, isCompleted } from './timer';
 
 export interface Streaks {
   current: number;
@@ -13,11 +14,7 @@ const BRIDGED = 1;
 const COUNTED = 2;
 
 /** Today, frozen days and a running session's start date bridge a run and add nothing to it. */
-export function streaksOf(
-  sessions: readonly Session[],
-  freezes: readonly StreakFreeze[],
-  today: Day,
-): Streaks {
+export function streaksOn({ sessions, freezes }: DayRecords, today: Day): Streaks {
   let earliest = today;
   for (const { localDate } of sessions) if (localDate < earliest) earliest = localDate;
 
@@ -41,6 +38,16 @@ export function streaksOf(
     if (current > longest) longest = current;
   }
   return { current, longest };
+}
+
+/** Today, or after travel westwards the date of a morning that is already done. */
+export function latestDay(sessions: readonly Session[], moment: Moment): Day {
+  const newest = sessions.find((session) => isCompleted(session) && hasBegun(session, moment));
+  return laterOf(newest?.localDate ?? moment.today, moment.today);
+}
+
+export function streaksOf(records: DayRecords, moment: Moment): Streaks {
+  return streaksOn(records, latestDay(records.sessions, moment));
 }
 
 /** The days from `first` to `last`, both included, that have a completed session. */

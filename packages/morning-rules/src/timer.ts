@@ -1,13 +1,14 @@
 /** A session from start to end, timed by the wall clock alone. */
 
+import { dayNumber, MS_PER_MINUTE } from './days';
 import type { Moment, Session } from './records.types';
 
-export const MS_PER_MINUTE = 60_000;
+const MOST_DAYS_BETWEEN_ZONES = 2;
 const CHIME_WINDOW_MS = 2000;
 
 export function newSession(
   choices: Pick<Session, 'id' | 'plannedMinutes' | 'soundId'>,
-  { now, today }: Moment,
+  { now, today, utcOffsetMinutes }: Moment,
 ): Session {
   const startedAt = new Date(now).toISOString();
   return {
@@ -16,6 +17,7 @@ export function newSession(
     endedAt: null,
     status: 'running',
     localDate: today,
+    utcOffsetMinutes,
     mood: null,
     activities: [],
     note: '',
@@ -29,6 +31,17 @@ export function isRunning(session: Session): boolean {
 
 export function isCompleted(session: Session): boolean {
   return session.status === 'completed';
+}
+
+/** Its day has come, or it has really begun in a zone where that day had. */
+export function hasBegun({ localDate, startedAt }: Session, { now, today }: Moment): boolean {
+  if (localDate <= today) return true;
+  const daysAhead = dayNumber(localDate) - dayNumber(today);
+  return daysAhead <= MOST_DAYS_BETWEEN_ZONES && Date.parse(startedAt) <= now;
+}
+
+export function completedMinutes(sessions: readonly Session[]): number {
+  return sessions.reduce((sum, each) => sum + (isCompleted(each) ? each.plannedMinutes : 0), 0);
 }
 
 export function plannedMs(session: Session): number {

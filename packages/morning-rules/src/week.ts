@@ -1,9 +1,9 @@
 /** The weekly goal and the seven-day chart. */
 
 import { daysFrom, shiftDay, weekdayOf } from './days';
-import type { Day, Session } from './records.types';
-import { countedDays } from './streak';
-import { isCompleted } from './timer';
+import { summariseDays, type DaySummary } from './daySummaries';
+import type { DayRecords, Moment } from './records.types';
+import { latestDay } from './streak';
 
 const CHART_CAP_MINUTES = 90;
 
@@ -13,28 +13,19 @@ export interface WeekProgress {
   isMet: boolean;
 }
 
-export interface ChartDay {
-  day: Day;
-  minutes: number;
-  /** The bar's height, from 0 to 1. */
-  fill: number;
-}
-
-export function weekProgress(sessions: readonly Session[], goal: number, today: Day): WeekProgress {
-  const monday = shiftDay(today, -weekdayOf(today));
-  const days = countedDays(sessions, monday, today).size;
+export function weekProgress(records: DayRecords, goal: number, moment: Moment): WeekProgress {
+  const monday = shiftDay(moment.today, -weekdayOf(moment.today));
+  const week = summariseDays(records, daysFrom(monday, 7), moment);
+  const days = week.filter(({ state }) => state === 'complete').length;
   return { days, goal, isMet: days >= goal };
 }
 
-export function completedMinutes(sessions: readonly Session[]): number {
-  return sessions.reduce((sum, each) => sum + (isCompleted(each) ? each.plannedMinutes : 0), 0);
+export function lastSevenDays(records: DayRecords, moment: Moment): DaySummary[] {
+  const first = shiftDay(latestDay(records.sessions, moment), -6);
+  return summariseDays(records, daysFrom(first, 7), moment);
 }
 
-export function sevenDayChart(sessions: readonly Session[], today: Day): ChartDay[] {
-  const first = shiftDay(today, -6);
-  const recent = sessions.filter(({ localDate }) => localDate >= first);
-  return daysFrom(first, 7).map((day) => {
-    const minutes = completedMinutes(recent.filter(({ localDate }) => localDate === day));
-    return { day, minutes, fill: Math.min(minutes / CHART_CAP_MINUTES, 1) };
-  });
+/** A bar's height, from 0 to 1. */
+export function barFill(minutes: number): number {
+  return Math.min(minutes / CHART_CAP_MINUTES, 1);
 }

@@ -10,7 +10,7 @@ import {
   type Records,
   type Session,
 } from '../src';
-import { PREMIUM, recordsOf, openOn, frozenDays } from './support/records';
+import { momentOn, PREMIUM, recordsOf, openOn, frozenDays } from './support/records';
 
 describe('over any run of days', () => {
   const steps = fc.array(
@@ -66,7 +66,7 @@ describe('over any run of days', () => {
 
   test('the best streak never falls, nor lags the current one', () => {
     forEachOpening((before, after, today) => {
-      const { current } = streaksOf(after.sessions, after.freezes, today);
+      const { current } = streaksOf(after, momentOn(today));
       expect(after.settings.bestStreak ?? 0).toBeGreaterThanOrEqual(
         Math.max(before.settings.bestStreak ?? 0, current),
       );

@@ -10,7 +10,7 @@ describe('freezes', () => {
     const after = openOn(recordsOf(fourDays, '2027-01-04'));
     expect(frozenDays(after)).toEqual(['2027-01-05']);
     expect(streakIn(after)).toBe(4);
-    expect(freezesLeft(after.freezes, '2027-01')).toBe(1);
+    expect(freezesLeft(after, '2027-01', TODAY)).toBe(1);
     expect(after.settings.lastStreakCheckDate).toBe(TODAY);
   });
 

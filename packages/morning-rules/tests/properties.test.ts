@@ -12,6 +12,7 @@ import {
   weekProgress,
   type Session,
 } from '../src';
+import { freezeOn, momentOn, recordsOf } from './support/records';
 
 const RUNS = { seed: 20270106, numRuns: 200 };
 const MONDAY = Date.UTC(2026, 11, 21);
@@ -45,13 +46,8 @@ test('streaks agree with counting back day by day', () => {
         if (counts(sessions, day)) return 1 + runTo(day - 1);
         return frozen.includes(day) ? runTo(day - 1) : 0;
       };
-      const freezes = frozen.map(dayAt).map((day) => ({
-        id: day,
-        coveredDate: day,
-        monthKey: monthOf(day),
-        appliedAt: `${day}T23:00:00.000Z`,
-      }));
-      expect(streaksOf(sessions, freezes, dayAt(today))).toEqual({
+      const records = recordsOf(sessions, null, { freezes: frozen.map(dayAt).map(freezeOn) });
+      expect(streaksOf(records, momentOn(dayAt(today)))).toEqual({
         current: runTo(counts(sessions, today) ? today : today - 1),
         longest: Math.max(...Array.from({ length: today + 1 }, (_, day) => runTo(day))),
       });
@@ -69,7 +65,7 @@ test('the week agrees with counting from Monday', () => {
       let days = 0;
       for (let day = today - (today % 7); day <= today; day += 1)
         if (counts(sessions, day)) days += 1;
-      expect(weekProgress(sessions, goal, dayAt(today))).toEqual({
+      expect(weekProgress(recordsOf(sessions), goal, momentOn(dayAt(today)))).toEqual({
         days,
         goal,
         isMet: days >= goal,
@@ -82,7 +78,7 @@ test('the week agrees with counting from Monday', () => {
 test("a month's activity counts agree with what History lists", () => {
   const property = fc.property(histories, offsets, (sessions, today) => {
     const month = monthOf(dayAt(today));
-    const { activities } = monthFigures(sessions, month, dayAt(today));
+    const { activities } = monthFigures(recordsOf(sessions), month, momentOn(dayAt(today)));
     expect(activities).toHaveLength(ACTIVITIES.length);
     for (const { item, count } of activities) {
       expect(

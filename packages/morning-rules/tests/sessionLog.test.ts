@@ -1,10 +1,11 @@
 import { expect, test } from '@jest/globals';
 import { sessionOn, TODAY } from '../../../testing/histories';
 import {
-  activitiesLastTime,
   byNewest,
   isSameLog,
+  lastTimeBefore,
   listedSessions,
+  monthSections,
   toggleActivity,
   withLog,
 } from '../src';
@@ -53,7 +54,23 @@ test('History lists finished sessions newest first, or those with one activity',
   expect(listedSessions(history, 'walked')).toEqual([abandoned]);
 });
 
-test("last time's activities come from the latest earlier session that has any", () => {
-  expect(activitiesLastTime(history, abandoned)).toEqual(['read']);
-  expect(activitiesLastTime(history, first)).toEqual([]);
+test('last time is the latest earlier session with any activity, or with the one named', () => {
+  expect(lastTimeBefore(history, abandoned)).toBe(first);
+  expect(lastTimeBefore(history, first)).toBeUndefined();
+  expect(lastTimeBefore(history, sessionOn(TODAY), 'read')).toBe(first);
+  expect(lastTimeBefore(history, abandoned, 'walked')).toBeUndefined();
+});
+
+test("History's months part at a month's edge, and leave out those with nothing to list", () => {
+  const [january, december] = [sessionOn('2027-01-01'), sessionOn('2026-12-31')];
+  const sessions = [first, january, december];
+  expect(monthSections(sessions, null)).toEqual([
+    { month: '2027-01', data: [first, january] },
+    { month: '2026-12', data: [december] },
+  ]);
+  expect(monthSections(sessions, 'read')).toEqual([{ month: '2027-01', data: [first] }]);
+});
+
+test('a save is always later than the one before, even with the clock set back', () => {
+  expect(withLog(first, first, 0).updatedAt > first.updatedAt).toBe(true);
 });

@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { runEnding, sessionOn, TODAY } from '../../../testing/histories';
-import { sevenDayChart, streaksOf, weekProgress, type StreakFreeze } from '../src';
+import { barFill, lastSevenDays, streaksOf, weekProgress, type Session } from '../src';
+import { freezeOn, momentOn, recordsOf } from './support/records';
 
 const YESTERDAY = '2027-01-05';
 const MONDAY = '2027-01-04';
@@ -36,19 +37,28 @@ describe('the streak', () => {
       1,
       1,
     ],
+    [
+      'counts a morning that has begun where it is already tomorrow',
+      [sessionOn(TODAY), sessionOn('2027-01-07', { startedAt: `${TODAY}T11:00:00.000Z` })],
+      2,
+      2,
+    ],
+    [
+      'leaves out a date that no zone has reached',
+      [sessionOn(TODAY), sessionOn('2027-01-09', { startedAt: `${TODAY}T11:00:00.000Z` })],
+      1,
+      1,
+    ],
     ['leaves out days to come', runEnding('2027-01-09', 4), 1, 1],
   ])('%s', (_, sessions, current, longest) => {
-    expect(streaksOf(sessions, [], TODAY)).toEqual({ current, longest });
+    expect(streaksOf(recordsOf(sessions), momentOn())).toEqual({ current, longest });
   });
 
   test('is bridged by a frozen day, which adds nothing', () => {
-    const freeze: StreakFreeze = {
-      id: 'a',
-      coveredDate: YESTERDAY,
-      monthKey: '2027-01',
-      appliedAt: `${TODAY}T05:00:00.000Z`,
-    };
-    expect(streaksOf([sessionOn(TODAY), sessionOn(MONDAY)], [freeze], TODAY).current).toBe(2);
+    const records = recordsOf([sessionOn(TODAY), sessionOn(MONDAY)], null, {
+      freezes: [freezeOn(YESTERDAY)],
+    });
+    expect(streaksOf(records, momentOn()).current).toBe(2);
   });
 
   test.each([
@@ -56,19 +66,25 @@ describe('the streak', () => {
     ['a leap day', '2028-03-01', 3],
     ['a whole year', '2026-12-31', 365],
   ])('runs through %s', (_, last, days) => {
-    expect(streaksOf(runEnding(last, days), [], last)).toEqual({ current: days, longest: days });
+    expect(streaksOf(recordsOf(runEnding(last, days)), momentOn(last))).toEqual({
+      current: days,
+      longest: days,
+    });
   });
 });
 
 describe('the weekly goal', () => {
+  const weekOf = (sessions: Session[], goal: number, today: string) =>
+    weekProgress(recordsOf(sessions), goal, momentOn(today));
+
   test('is met on Sunday and starts again on Monday', () => {
     const weekend = runEnding('2027-01-10', 3);
-    expect(weekProgress(weekend, 3, '2027-01-10')).toEqual({ days: 3, goal: 3, isMet: true });
-    expect(weekProgress(weekend, 3, '2027-01-11')).toEqual({ days: 0, goal: 3, isMet: false });
+    expect(weekOf(weekend, 3, '2027-01-10')).toEqual({ days: 3, goal: 3, isMet: true });
+    expect(weekOf(weekend, 3, '2027-01-11')).toEqual({ days: 0, goal: 3, isMet: false });
   });
 
   test('is not capped', () => {
-    expect(weekProgress(runEnding('2027-01-09', 10), 5, '2027-01-09')).toEqual({
+    expect(weekOf(runEnding('2027-01-09', 10), 5, '2027-01-09')).toEqual({
       days: 6,
       goal: 5,
       isMet: true,
@@ -83,13 +99,16 @@ describe('the weekly goal', () => {
       sessionOn(TODAY, { status: 'running' }),
       sessionOn('2027-01-07'),
     ];
-    expect(weekProgress(sessions, 2, TODAY)).toEqual({ days: 1, goal: 2, isMet: false });
+    expect(weekOf(sessions, 2, TODAY)).toEqual({ days: 1, goal: 2, isMet: false });
   });
 });
 
 describe('the seven-day chart', () => {
   test('covers today and the six days before', () => {
-    const chart = sevenDayChart([sessionOn('2026-12-30'), sessionOn('2027-01-07')], TODAY);
+    const chart = lastSevenDays(
+      recordsOf([sessionOn('2026-12-30'), sessionOn('2027-01-07')]),
+      momentOn(),
+    );
     expect([chart[0]?.day, chart[6]?.day]).toEqual(['2026-12-31', TODAY]);
     expect(chart.map(({ minutes }) => minutes)).toEqual([0, 0, 0, 0, 0, 0, 0]);
   });
@@ -101,10 +120,18 @@ describe('the seven-day chart', () => {
       sessionOn(TODAY),
       sessionOn(TODAY),
     ];
-    expect(sevenDayChart(sessions, TODAY).slice(-3)).toEqual([
-      { day: MONDAY, minutes: 45, fill: 0.5 },
-      { day: YESTERDAY, minutes: 0, fill: 0 },
-      { day: TODAY, minutes: 120, fill: 1 },
+    const days = lastSevenDays(recordsOf(sessions), momentOn()).slice(-3);
+    expect(days.map(({ minutes }) => [minutes, barFill(minutes)])).toEqual([
+      [45, 0.5],
+      [0, 0],
+      [120, 1],
     ]);
+  });
+
+  test('marks a freeze only on a past day with no completed session', () => {
+    const sessions = [sessionOn(MONDAY), sessionOn(YESTERDAY, { status: 'abandoned' })];
+    const freezes = [MONDAY, YESTERDAY, TODAY].map(freezeOn);
+    const days = lastSevenDays(recordsOf(sessions, null, { freezes }), momentOn()).slice(-3);
+    expect(days.map(({ state }) => state)).toEqual(['complete', 'frozen', 'empty']);
   });
 });

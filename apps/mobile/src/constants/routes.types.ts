@@ -1,6 +1,6 @@
 /** The screens, and what each is opened with. */
 
-import type { ActivityId, Settings } from '@morning/rules';
+import type { ActivityId, Month, Settings } from '@morning/rules';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 /** A theme or sound to apply once it is unlocked. */
@@ -8,7 +8,7 @@ export type WantedChoice = Partial<Pick<Settings, 'themeId' | 'soundId'>>;
 
 export type TabRoutes = {
   Home: undefined;
-  History: { activity: ActivityId } | undefined;
+  History: { activity: ActivityId; month: Month } | undefined;
   Stats: undefined;
   Milestones: undefined;
   Settings: undefined;
@@ -19,6 +19,7 @@ export type StackRoutes = {
   Session: undefined;
   CheckIn: undefined;
   SessionDetail: { id: string };
+  SessionEdit: { id: string };
   Paywall: { wanted: WantedChoice } | undefined;
 };
 

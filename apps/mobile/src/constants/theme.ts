@@ -1,6 +1,6 @@
 /** Design tokens: spacing, radii, type and the colours of each theme. */
 
-import type { ThemeId } from '@morning/rules';
+import type { ActivityId, ThemeId } from '@morning/rules';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
@@ -18,7 +18,9 @@ export const MIN_TARGET = 44;
 export const COLUMN_WIDTH = 480;
 export const SCRIM = 'rgba(0, 0, 0, 0.5)';
 
-export interface Palette {
+/** An activity's colour is for marks, never for words. */
+export interface Palette extends Record<ActivityId, string> {
+  scheme: 'light' | 'dark';
   gradient: readonly [string, string, string];
   page: string;
   card: string;
@@ -31,10 +33,32 @@ export interface Palette {
   danger: string;
 }
 
-export type Tone = Exclude<keyof Palette, 'gradient'>;
+export type Tone = Exclude<keyof Palette, 'gradient' | 'scheme'>;
 
-const LIGHT = { danger: '#B42318' };
-const DARK = { danger: '#FF9F96' };
+/** A pale ground for something marked in that colour. */
+export function washOf(palette: Palette, tone: Tone): string {
+  return tone === 'accent' ? palette.tint : `${palette[tone]}1A`;
+}
+
+const LIGHT = {
+  scheme: 'light',
+  danger: '#B42318',
+  stretched: '#B35A00',
+  meditated: '#8650D2',
+  read: '#CF3B76',
+  walked: '#24804A',
+  breathed: '#1277B5',
+} as const;
+
+const DARK = {
+  scheme: 'dark',
+  danger: '#FF9F96',
+  stretched: '#F6B25E',
+  meditated: '#C6A4FF',
+  read: '#FF94BC',
+  walked: '#7FD8A0',
+  breathed: '#78C6F5',
+} as const;
 
 export const PALETTES: Record<ThemeId, Palette> = {
   'lavender-dawn': {

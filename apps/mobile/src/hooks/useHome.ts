@@ -1,26 +1,28 @@
 /** What Home shows and does. */
 
 import {
-  sevenDayChart,
+  freezeNews,
+  isCompleted,
+  lastSevenDays,
   streaksOf,
   weekProgress,
-  type ChartDay,
-  type Day,
+  type DaySummary,
+  type FreezeNews,
   type SessionLength,
   type WeekProgress,
 } from '@morning/rules';
 import { useMemo, useState } from 'react';
-import { localDayOf } from '../services/clock/clock';
-import { useRecordStore } from '../store/recordStore';
 import { startSession } from '../store/sessionActions';
-import { useSessions, useSetting, useToday } from './useRecords';
+import { useDayRecords, useMoment, useSetting } from './useRecords';
 
 interface Progress {
-  isEmpty: boolean;
+  hasCompleted: boolean;
+  hasActivities: boolean;
   streak: number;
-  bestStreak: number;
+  isStreakBroken: boolean;
+  news: FreezeNews | null;
   week: WeekProgress;
-  chart: ChartDay[];
+  days: DaySummary[];
 }
 
 interface NextSession {
@@ -30,21 +32,24 @@ interface NextSession {
 }
 
 export function useProgress(): Progress {
-  const sessions = useSessions();
-  const today = useToday();
-  const freezes = useRecordStore((state) => state.freezes);
+  const records = useDayRecords();
+  const moment = useMoment();
   const goal = useSetting('weeklyGoal');
-  const bestStreak = useSetting('bestStreak');
-  return useMemo(
-    () => ({
-      isEmpty: sessions.length === 0,
-      streak: streaksOf(sessions, freezes, today).current,
-      bestStreak,
-      week: weekProgress(sessions, goal, today),
-      chart: sevenDayChart(sessions, today),
-    }),
-    [sessions, freezes, today, goal, bestStreak],
-  );
+  // Until then a freeze may yet save the streak.
+  const isChecked = useSetting('lastStreakCheckDate') === moment.today;
+  return useMemo(() => {
+    const hasCompleted = records.sessions.some(isCompleted);
+    const { current, longest } = streaksOf(records, moment);
+    return {
+      hasCompleted,
+      hasActivities: records.sessions.some(({ activities }) => activities.length > 0),
+      streak: current,
+      isStreakBroken: isChecked && current === 0 && longest > 0,
+      news: freezeNews(records, moment),
+      week: weekProgress(records, goal, moment),
+      days: lastSevenDays(records, moment),
+    };
+  }, [records, moment, goal, isChecked]);
 }
 
 export function useNextSession(): NextSession {
@@ -56,12 +61,4 @@ export function useNextSession(): NextSession {
     chooseMinutes: (minutes) => setChoice({ minutes, usual }),
     start: () => startSession(choice.minutes),
   };
-}
-
-/** The days that were frozen today. */
-export function useFreezeNews(): Day[] {
-  const today = useToday();
-  return useRecordStore((state) => state.freezes)
-    .filter(({ appliedAt }) => localDayOf(Date.parse(appliedAt)) === today)
-    .map(({ coveredDate }) => coveredDate);
 }

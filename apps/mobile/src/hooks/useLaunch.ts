@@ -3,7 +3,7 @@
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { fontFamily } from '../constants/theme';
@@ -14,7 +14,7 @@ const FONTS = {
   [fontFamily.regular]: Nunito_400Regular,
   [fontFamily.semibold]: Nunito_600SemiBold,
   [fontFamily.bold]: Nunito_700Bold,
-  ...Ionicons.font,
+  ...MaterialCommunityIcons.font,
 };
 
 export function useLaunch(): { phase: RecordState['phase']; retry: () => void } {

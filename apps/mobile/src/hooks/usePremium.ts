@@ -1,7 +1,8 @@
 /** The state of premium in words, and the actions that Settings and the Paywall share. */
 
 import { entryOf, isUnverified, PLANS, type CachedEntitlement } from '@morning/rules';
-import { dateText, joinParts } from '../text/wording';
+import { dateText } from '../text/dates';
+import { joinParts } from '../text/wording';
 import { localDayOf, now } from '../services/clock/clock';
 import { purchaseService } from '../services/purchases/purchaseService';
 import { restorePurchases, usePurchaseStore } from '../store/purchaseStore';

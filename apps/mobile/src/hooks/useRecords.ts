@@ -1,6 +1,15 @@
 /** Subscriptions to single parts of the records, shared by the screens' hooks. */
 
-import { isLocked, type Day, type Gated, type Session, type Settings } from '@morning/rules';
+import {
+  isLocked,
+  type Day,
+  type DayRecords,
+  type Gated,
+  type Moment,
+  type Session,
+  type Settings,
+} from '@morning/rules';
+import { useShallow } from 'zustand/react/shallow';
 import { selectCheckIn, selectRunning, selectSettings, useRecordStore } from '../store/recordStore';
 
 /** Every session, newest first. */
@@ -14,6 +23,14 @@ export function useLeadingScreen(): 'Session' | 'CheckIn' | 'Tabs' {
     if (selectRunning(state)) return 'Session';
     return selectCheckIn(state) ? 'CheckIn' : 'Tabs';
   });
+}
+
+export function useDayRecords(): DayRecords {
+  return useRecordStore(useShallow(({ sessions, freezes }) => ({ sessions, freezes })));
+}
+
+export function useMoment(): Moment {
+  return useRecordStore((state) => state.moment);
 }
 
 export function useToday(): Day {

@@ -2,14 +2,15 @@
 
 import { deadlineOf, remainingMs, type Session } from '@morning/rules';
 import { useEffect, useState } from 'react';
-import { clockTimeOf, now } from '../services/clock/clock';
+import { now } from '../services/clock/clock';
 import { onForeground } from '../services/device/foreground';
 import { keepScreenAwake } from '../services/device/keepAwake';
 import { selectRunning, useRecordStore } from '../store/recordStore';
 import { checkDeadline } from '../store/clockActions';
 import { endSessionEarly } from '../store/sessionActions';
 import { setSoundMuted, useIsSoundHalted } from '../store/soundStore';
-import { useSetting } from './useRecords';
+import { timeText } from '../text/dates';
+import { useMoment, useSetting } from './useRecords';
 
 interface RunningSession {
   session: Session;
@@ -26,11 +27,13 @@ interface SoundControl {
 export function useRunningSession(): RunningSession | null {
   const session = useRecordStore(selectRunning);
   const willChime = useSetting('chimeOn');
+  // The time of the end changes with the zone.
+  useMoment();
   useEffect(keepScreenAwake, []);
   if (!session) return null;
   return {
     session,
-    endsAt: clockTimeOf(deadlineOf(session)),
+    endsAt: timeText(deadlineOf(session)),
     willChime,
     endEarly: endSessionEarly,
   };

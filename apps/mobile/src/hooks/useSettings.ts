@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { WantedChoice } from '../constants/routes.types';
 import { useRecordStore } from '../store/recordStore';
 import { changeSettings, deleteAllData } from '../store/settingsActions';
-import { useSetting } from './useRecords';
+import { useSetting, useToday } from './useRecords';
 
 interface GatedChoices {
   isChoiceLocked: (choice: Gated) => boolean;
@@ -32,7 +32,8 @@ export function useGatedChoices(): GatedChoices {
 }
 
 export function useFreezesLeft(): number {
-  return useRecordStore(({ freezes, moment }) => freezesLeft(freezes, monthOf(moment.today)));
+  const today = useToday();
+  return useRecordStore((state) => freezesLeft(state, monthOf(today), today));
 }
 
 export function useDeleteAll(): () => void {

@@ -1,42 +1,40 @@
 /** The month that Stats shows, and its figures. */
 
 import {
-  activityFigures,
+  earlierOf,
+  laterOf,
   monthFigures,
   monthOf,
+  monthRange,
   shiftMonth,
-  type ActivityFigures,
-  type ActivityId,
   type Month,
   type MonthFigures,
 } from '@morning/rules';
 import { useMemo, useState } from 'react';
-import { useSessions, useToday } from './useRecords';
+import { useDayRecords, useMoment } from './useRecords';
 
 interface Stats {
   figures: MonthFigures;
+  hasEarlierMonth: boolean;
   hasLaterMonth: boolean;
   step: (months: number) => void;
 }
 
 export function useStats(): Stats {
-  const sessions = useSessions();
-  const today = useToday();
+  const records = useDayRecords();
+  const moment = useMoment();
+  const thisMonth = monthOf(moment.today);
   // Until a month is chosen, Stats moves on with the calendar.
   const [chosen, setChosen] = useState<Month | null>(null);
-  const month = chosen ?? monthOf(today);
-  const newestDay = sessions[0]?.localDate ?? today;
+  const { first, last } = monthRange(records.sessions, moment);
+  const month = laterOf(first, earlierOf(chosen ?? thisMonth, last));
   return {
-    figures: useMemo(() => monthFigures(sessions, month, today), [sessions, month, today]),
-    hasLaterMonth: month < monthOf(today) || month < monthOf(newestDay),
+    figures: useMemo(() => monthFigures(records, month, moment), [records, month, moment]),
+    hasEarlierMonth: month > first,
+    hasLaterMonth: month < last,
     step: (months) => {
       const next = shiftMonth(month, months);
-      setChosen(next === monthOf(today) ? null : next);
+      setChosen(next === thisMonth ? null : next);
     },
   };
-}
-
-export function useActivityFigures(activity: ActivityId, month: Month): ActivityFigures {
-  const sessions = useSessions();
-  return useMemo(() => activityFigures(sessions, activity, month), [sessions, activity, month]);
 }

@@ -4,7 +4,7 @@ import type { ReadFault } from '@morning/rules';
 import { openRecords } from '../store/lifecycle';
 import { acknowledgeDamage, retryWrites } from '../store/persistence';
 import { useRecordStore } from '../store/recordStore';
-import { dateText } from '../text/wording';
+import { dateText } from '../text/dates';
 
 export interface Problem {
   message: string;
@@ -16,6 +16,7 @@ const MAX_NAMED = 3;
 const PART_NAMES: Record<ReadFault['part'], string> = {
   sessions: 'sessions of ',
   checkIns: 'an unfinished check-in',
+  edits: 'an unsaved edit',
   freezes: 'streak freezes',
   awards: 'milestones',
   settings: 'settings',

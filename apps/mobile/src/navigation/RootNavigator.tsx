@@ -1,15 +1,17 @@
 /** The stack. The records decide which screens it holds, so nothing navigates to a session. */
 
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { layout } from '../components/common/layout';
 import type { StackRoutes } from '../constants/routes.types';
 import { useLeadingScreen } from '../hooks/useRecords';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useInterruptedEdit } from '../hooks/useSessionEdit';
 import { useTheme } from '../hooks/useTheme';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { SessionDetailScreen } from '../screens/history/SessionDetailScreen';
+import { SessionEditScreen } from '../screens/history/SessionEditScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { SessionScreen } from '../screens/session/SessionScreen';
 import { TabNavigator } from './TabNavigator';
@@ -18,14 +20,26 @@ const Stack = createStackNavigator<StackRoutes>();
 
 const AT_ONCE = { animation: 'none' } as const;
 
+function editing(id: string): InitialState {
+  const params = { id };
+  return {
+    routes: [{ name: 'Tabs' }, { name: 'SessionDetail', params }, { name: 'SessionEdit', params }],
+  };
+}
+
 export function RootNavigator(): ReactElement {
+  const editId = useInterruptedEdit();
   const leading = useLeadingScreen();
   const isMotionReduced = useReducedMotion();
   const { page, card, border } = useTheme();
   const colors = { ...DefaultTheme.colors, background: page, card, border };
 
   return (
-    <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors }}
+      initialState={editId === undefined ? undefined : editing(editId)}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
@@ -44,6 +58,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={AT_ONCE} />
             <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+            <Stack.Screen name="SessionEdit" component={SessionEditScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </>
         )}

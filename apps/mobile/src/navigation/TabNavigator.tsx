@@ -19,11 +19,11 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 60;
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
-  Home: 'sunny-outline',
-  History: 'time-outline',
-  Stats: 'stats-chart-outline',
-  Milestones: 'ribbon-outline',
-  Settings: 'settings-outline',
+  Home: 'white-balance-sunny',
+  History: 'history',
+  Stats: 'chart-box-outline',
+  Milestones: 'medal-outline',
+  Settings: 'cog-outline',
 };
 
 export function TabNavigator(): ReactElement {

@@ -7,11 +7,11 @@ import { isInForeground } from '../services/device/foreground';
 import { changeRecords } from './persistence';
 import { selectRunning, selectSettings, useRecordStore } from './recordStore';
 
-export function catchUpWithClock(): void {
+export function catchUpWithClock({ isPlanUnconfirmed } = { isPlanUnconfirmed: true }): void {
   const state = useRecordStore.getState();
   const moment = currentMoment();
   useRecordStore.setState({ moment });
-  changeRecords((records) => catchUp(records, moment, state.faults));
+  changeRecords((records) => catchUp(records, moment, { faults: state.faults, isPlanUnconfirmed }));
 
   const wasRunning = selectRunning(state);
   const { chimeOn, followSilentSwitch } = selectSettings(state);

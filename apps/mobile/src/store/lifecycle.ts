@@ -10,11 +10,18 @@ import { refreshEntitlement } from './purchaseStore';
 import { useRecordStore } from './recordStore';
 import { followSession, pollSound, stopSound } from './soundStore';
 
+async function confirmPlan(): Promise<void> {
+  await refreshEntitlement();
+  const { settings, moment } = useRecordStore.getState();
+  // The check for missed days waits for this answer once a plan is past its end.
+  if (settings.lastStreakCheckDate !== moment.today) catchUpWithClock({ isPlanUnconfirmed: false });
+}
+
 function onOpen(): void {
   if (useRecordStore.getState().phase !== 'ready') return;
   catchUpWithClock();
   pollSound();
-  void refreshEntitlement();
+  void confirmPlan();
 }
 
 export async function openRecords(): Promise<void> {
@@ -22,7 +29,13 @@ export async function openRecords(): Promise<void> {
   // Before `ready`, so that a session that ran out meanwhile never shows or sounds.
   catchUpWithClock();
   useRecordStore.setState({ phase: 'ready' });
-  void refreshEntitlement();
+  void confirmPlan();
+}
+
+function hasDayOrZoneChanged(): boolean {
+  const { today, utcOffsetMinutes } = currentMoment();
+  const { moment } = useRecordStore.getState();
+  return today !== moment.today || utcOffsetMinutes !== moment.utcOffsetMinutes;
 }
 
 /** Looks on every full minute, which catches midnight, travel and a changed clock alike. */
@@ -31,8 +44,7 @@ function watchForNewDay(): () => void {
   function wait(): void {
     timer = setTimeout(
       () => {
-        const { moment } = useRecordStore.getState();
-        if (isInForeground() && currentMoment().today !== moment.today) onOpen();
+        if (isInForeground() && hasDayOrZoneChanged()) onOpen();
         wait();
       },
       MS_PER_MINUTE - (now() % MS_PER_MINUTE),

@@ -24,6 +24,7 @@ export interface RecordState extends Records {
 export const NO_RECORDS: Records = {
   sessions: [],
   checkIns: [],
+  edits: [],
   freezes: [],
   awards: [],
   settings: {},

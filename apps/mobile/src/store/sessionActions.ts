@@ -1,14 +1,12 @@
-/** Starting and ending a session, and correcting or deleting it later. */
+/** Starting and ending a session, and deleting it later. */
 
 import {
   endSession,
   newSession,
-  withLog,
   withoutSession,
   withSession,
   type Session,
   type SessionLength,
-  type SessionLog,
 } from '@morning/rules';
 import { currentMoment, now } from '../services/clock/clock';
 import { uniqueId } from '../services/device/uniqueId';
@@ -18,8 +16,8 @@ import { changeRecords } from './persistence';
 import { selectRunning, selectSettings, useRecordStore } from './recordStore';
 import { clearToasts } from './toastStore';
 
-function keepSession(session: Session, ...toasts: string[]): void {
-  changeRecords(({ sessions }) => ({ sessions: withSession(sessions, session) }), ...toasts);
+function keepSession(session: Session): void {
+  changeRecords(({ sessions }) => ({ sessions: withSession(sessions, session) }));
 }
 
 export function startSession(plannedMinutes: SessionLength): void {
@@ -40,11 +38,6 @@ export function endSessionEarly(): void {
   // After zero the completion wins, and catching up records it.
   if (ended.status === 'abandoned') keepSession(ended);
   catchUpWithClock();
-}
-
-export function editSession(session: Session, log: SessionLog): void {
-  keepSession(withLog(session, log, now()), 'Changes saved');
-  tapFeedback();
 }
 
 export function deleteSession(id: string): void {

@@ -1,4 +1,4 @@
-/** How dates, counts and sessions are put into words. */
+/** How counts, lists and sessions are put into words. */
 
 import {
   activitiesIn,
@@ -7,31 +7,10 @@ import {
   minutesSpent,
   MOODS,
   type ActivityId,
-  type Day,
-  type Month,
   type Session,
 } from '@morning/rules';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 
-const DATE_PATTERNS = {
-  weekday: 'EEE',
-  short: 'EEE d MMM',
-  long: 'EEEE, d MMMM',
-  full: 'EEEE, d MMMM yyyy',
-  date: 'd MMM yyyy',
-  month: 'MMMM',
-  monthAndYear: 'MMMM yyyy',
-} as const;
-
-export function dateText(date: Day | Month, style: keyof typeof DATE_PATTERNS): string {
-  return format(parseISO(date), DATE_PATTERNS[style]);
-}
-
-/** The day in words, with its year only when that is not this year. */
-export function dayText(day: Day, today: Day): string {
-  return dateText(day, day.slice(0, 4) === today.slice(0, 4) ? 'long' : 'full');
-}
+export const ADD_ACTIVITIES = 'Add activities';
 
 export function countText(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -50,6 +29,11 @@ export function lengthText(session: Session, unit: 'min' | 'minutes'): string {
 
 export function moodText({ mood }: Session): string {
   return mood ? entryOf(MOODS, mood).label : '';
+}
+
+/** As a sentence would: "A, B and C". */
+export function listText(items: readonly string[]): string {
+  return joinParts([items.slice(0, -1).join(', '), items.at(-1) ?? ''], ' and ');
 }
 
 /** Joins the parts that are there. */

@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import { ACTIVITIES } from '@morning/rules';
 import { DIMMED_PALETTE, PALETTES } from '../../src/constants/theme';
 
 const WCAG_AA = 4.5;
@@ -21,10 +22,20 @@ test('the measure gives known ratios', () => {
 });
 
 describe.each(Object.entries({ ...PALETTES, dimmed: DIMMED_PALETTE }))('%s', (_, palette) => {
-  test.each(['text', 'muted', 'accent'] as const)('%s is readable on every ground', (tone) => {
-    for (const ground of [...palette.gradient, palette.page, palette.card, palette.tint]) {
-      expect(contrast(palette[tone], ground)).toBeGreaterThanOrEqual(WCAG_AA);
+  test.each(['text', 'muted', 'accent', 'danger'] as const)(
+    '%s is readable on every ground',
+    (tone) => {
+      for (const ground of [...palette.gradient, palette.page, palette.card, palette.tint]) {
+        expect(contrast(palette[tone], ground)).toBeGreaterThanOrEqual(WCAG_AA);
+      }
+    },
+  );
+
+  test.each([...ACTIVITIES])('$label stands out on every ground, and carries a digit', ({ id }) => {
+    for (const ground of [palette.page, palette.card, palette.tint]) {
+      expect(contrast(palette[id], ground)).toBeGreaterThanOrEqual(3.95);
     }
+    expect(contrast(palette.onAccent, palette[id])).toBeGreaterThanOrEqual(WCAG_AA);
   });
 
   test('a label is readable on the accent', () => {

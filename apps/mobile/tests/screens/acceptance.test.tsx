@@ -34,7 +34,7 @@ test('2. Completed session', async () => {
   expectStreaks(1, 1);
   await goTo('History');
   expect(rows()).toHaveLength(1);
-  expectText('45 min · Calm');
+  expectText('6:05 · 45 min · Calm');
   await relaunch(DAY);
   expectStreaks(1, 1);
 });
@@ -48,14 +48,14 @@ test('3. Session ended early', async () => {
   expect(phone.speaker.audible).toEqual([]);
   expectStreaks(2, 2);
   await goTo('History');
-  expectText('Ended early · 0 of 60 min');
+  expectText('6:05 · Ended early · 0 of 60 min');
 });
 
 test('4. App killed during a session', async () => {
   await open();
   await start();
   await relaunch(61 * MINUTE);
-  expectText('How was your morning?');
+  expectText('60 screen-free minutes');
   expect(phone.speaker.sounds).toEqual([]);
   await tap('Skip');
   expectStreaks(1, 1);

@@ -37,7 +37,7 @@ test('with No sound and the chime off, a morning is silent', async () => {
   await flip('Chime at the end');
   await relaunch();
   await runToZero();
-  expectText('How was your morning?');
+  expectText('60 screen-free minutes');
   expect(phone.speaker.sounds).toEqual([]);
 });
 
@@ -64,21 +64,23 @@ test('a locked sound on Home opens the Paywall, and is applied once bought', asy
 test('the free Stats sample is hidden from screen readers', async () => {
   await open();
   await goTo('Stats');
-  expect(screen.queryByLabelText(/^Sessions: /)).toBeNull();
-  expect(screen.getByLabelText('Sessions: 21', { includeHiddenElements: true })).toBeTruthy();
+  expect(screen.queryByLabelText(/^Completed: /)).toBeNull();
+  expect(screen.getByLabelText('Completed: 21', { includeHiddenElements: true })).toBeTruthy();
 });
 
 test('an abandoned session can be edited, with no mood, and still does not count', async () => {
   await open({ sessions: [sessionOn(TODAY, { status: 'abandoned', mood: 'calm' })] });
   await goTo('History');
   await press(rows()[0]);
+  await tap('Edit');
   await tap('Clear mood');
   await tick('Breathed');
   await tap('Save');
+  await tap('Back');
   expect(rows()[0]).toHaveAccessibleName(
     'Wednesday, 6 January 2027, Ended early · 12 of 60 minutes, Breathed',
   );
   await goTo('Home');
   expectStreaks(0, 0);
-  expect(screen.queryByText('Your first morning starts here.')).toBeNull();
+  expectText('Your first morning starts here.');
 });

@@ -133,7 +133,7 @@ test.each(['morning:sessions:2026-12', JANUARY, 'morning:freezes'])(
   async (key) => {
     await open(
       { sessions: runEnding('2027-01-01', 3), freezes: [], premium: true },
-      '2027-01-01T08:00',
+      '2027-01-01T08:00Z',
     );
     phone.disk.unreadable.add(key);
     await relaunch(2 * DAY);

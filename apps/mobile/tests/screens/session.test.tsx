@@ -38,7 +38,7 @@ test('with timers frozen the sound stops at zero, and a late return does not chi
   skip(4 * MINUTE);
   await setAppState('active');
   await wait(2000);
-  expectText('How was your morning?');
+  expectText('60 screen-free minutes');
   expect(phone.speaker.sounds.map(({ name }) => name)).toEqual(['rain']);
 });
 
@@ -111,7 +111,7 @@ test('End early confirmed after zero completes the session', async () => {
   await tap('End early');
   skip(61 * MINUTE);
   await tap('End session');
-  expectText('How was your morning?');
+  expectText('60 screen-free minutes');
 });
 
 test('left open overnight, Home moves on', async () => {
@@ -145,6 +145,6 @@ if (Platform.OS === 'android') {
     expectText('End this session?');
     await relaunch(60 * MINUTE);
     await pressBack();
-    expectText('How was your morning?');
+    expectText('60 screen-free minutes');
   });
 }

@@ -44,8 +44,8 @@ async function launch() {
   await wait(50);
 }
 
-/** Installs the app and opens it at a time of day in the machine's own zone. */
-export async function open(seed: Seed = {}, time = `${TODAY}T06:05:00`, raw = {}) {
+/** Installs the app and opens it. */
+export async function open(seed: Seed = {}, time = `${TODAY}T06:05:00Z`, raw = {}) {
   jest.useFakeTimers({ now: new Date(time), doNotFake: ['nextTick', 'queueMicrotask'] });
   phone.disk = new Disk(Platform.OS);
   phone.disk.values = new Map(Object.entries({ ...storageEntries(seed), ...raw }));
@@ -63,6 +63,10 @@ export async function relaunch(afterMs = 0) {
 }
 
 export const control = (role: string, name: string | RegExp) => screen.getByRole(role, { name });
+export const namesOf = (testID: string) =>
+  screen
+    .queryAllByTestId(testID)
+    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 export const rows = () => screen.queryAllByTestId('session-row');
 
 /** What storage holds under a key, given without its prefix. */
@@ -113,6 +117,7 @@ export async function completeMorning(minutes = 60) {
 export async function editRow(index = 0) {
   await goTo('History');
   await press(rows()[index]);
+  await tap('Edit');
 }
 
 export async function deleteRow(index = 0) {

@@ -1,6 +1,9 @@
 /** Doubles for native modules. Libraries load once; the app's own modules load anew at each launch. */
 
 import 'react-native-gesture-handler/jestSetup';
+import { setZone } from './zoneDouble';
+
+beforeEach(() => setZone('UTC'));
 
 jest.mock(
   'react-native-safe-area-context',
@@ -21,7 +24,7 @@ for (const name of [
   'react-native-gesture-handler',
   'react-native-progress',
   'react-native-svg',
-  '@expo/vector-icons/Ionicons',
+  '@expo/vector-icons/MaterialCommunityIcons',
   '@react-navigation/native',
   '@react-navigation/stack',
   '@react-navigation/bottom-tabs',

@@ -25,12 +25,13 @@ export const PREMIUM: CachedEntitlement = {
 
 export function recordsOf(
   sessions: Session[],
-  lastStreakCheckDate: Day | null,
+  lastStreakCheckDate: Day | null = null,
   fields: Partial<Records> = {},
 ): Records {
   return {
     sessions: [...sessions].sort(byNewest),
     checkIns: [],
+    edits: [],
     freezes: [],
     awards: [],
     settings: { lastStreakCheckDate },
@@ -44,14 +45,13 @@ export function freezeOn(day: Day): StreakFreeze {
 }
 
 export function momentOn(today = TODAY, time = '12:00'): Moment {
-  return { today, now: Date.parse(`${today}T${time}:00Z`) };
+  return { today, utcOffsetMinutes: 0, now: Date.parse(`${today}T${time}:00Z`) };
 }
 
 export function openOn(records: Records, today = TODAY, time = '12:00', faults: ReadFault[] = []) {
-  return catchUp(records, momentOn(today, time), faults);
+  return catchUp(records, momentOn(today, time), { faults, isPlanUnconfirmed: false });
 }
 
 export const frozenDays = ({ freezes }: Pick<Records, 'freezes'>) =>
   freezes.map(({ coveredDate }) => coveredDate);
-export const streakIn = ({ sessions, freezes }: Records) =>
-  streaksOf(sessions, freezes, TODAY).current;
+export const streakIn = (records: Records) => streaksOf(records, momentOn()).current;

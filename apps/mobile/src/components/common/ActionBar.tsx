@@ -2,8 +2,8 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
+import { useKeyboard } from '../../hooks/useKeyboard';
 import { Button, type ButtonProps } from './Button';
 import { layout } from './layout';
 
@@ -15,7 +15,7 @@ interface ActionBarProps {
 }
 
 export function ActionBar({ main, other, children }: ActionBarProps): ReactElement {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const paddingBottom = Math.max(useKeyboard().coveredHeight + spacing.sm, spacing.lg);
   return (
     <View style={[layout.stack, styles.bar, { paddingBottom }]}>
       {children}

@@ -5,14 +5,22 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
-const TONES = { primary: 'onAccent', text: 'accent', quiet: 'muted', danger: 'danger' } as const;
+const TONES = {
+  primary: 'onAccent',
+  outlined: 'accent',
+  text: 'accent',
+  quiet: 'muted',
+  danger: 'danger',
+} as const;
 
 export interface ButtonProps {
   title: string;
   onPress: () => void;
   variant?: keyof typeof TONES;
+  icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -21,6 +29,7 @@ export interface ButtonProps {
 export function Button({
   title,
   variant = 'primary',
+  icon,
   busy = false,
   style,
   ...rest
@@ -36,10 +45,12 @@ export function Button({
       style={[
         styles.button,
         isPrimary && [styles.primary, { backgroundColor: theme.accent }],
+        variant === 'outlined' && [styles.outlined, { borderColor: theme.accent }],
         style,
       ]}
     >
       {busy && <ActivityIndicator color={theme[TONES[variant]]} aria-hidden />}
+      {icon && <Icon name={icon} size="sm" tone={TONES[variant]} />}
       <AppText
         variant={isPrimary ? 'action' : 'label'}
         tone={TONES[variant]}
@@ -63,5 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   primary: { minHeight: 56 },
+  outlined: { borderWidth: 1 },
   title: { flexShrink: 1 },
 });

@@ -2,15 +2,19 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
-import { radius, spacing } from '../../constants/theme';
+import { radius, spacing, washOf, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
 /** For controls that look like a card. A selected one is tinted, with a heavier border. */
-export function useCardStyle(isSelected = false): StyleProp<ViewStyle> {
-  const { card, border, tint, accent } = useTheme();
+export function useCardStyle(isSelected = false, tone: Tone = 'accent'): StyleProp<ViewStyle> {
+  const theme = useTheme();
   return isSelected
-    ? [styles.surface, styles.selected, { backgroundColor: tint, borderColor: accent }]
-    : [styles.surface, { backgroundColor: card, borderColor: border }];
+    ? [
+        styles.surface,
+        styles.selected,
+        { backgroundColor: washOf(theme, tone), borderColor: theme[tone] },
+      ]
+    : [styles.surface, { backgroundColor: theme.card, borderColor: theme.border }];
 }
 
 export function Card({ style, ...rest }: ViewProps): ReactElement {

@@ -4,27 +4,27 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useCardStyle } from './Card';
-import { CheckMark } from './CheckMark';
+import { CheckMark, type CheckMarkProps } from './CheckMark';
 import { layout } from './layout';
 import { Tappable } from './Tappable';
 
-interface CheckRowProps {
-  role: 'checkbox' | 'radio';
+interface CheckRowProps extends CheckMarkProps {
   label: string;
-  isChecked: boolean;
+  accessibilityHint?: string;
+  disabled?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-export function CheckRow({ isChecked, children, ...rest }: CheckRowProps): ReactElement {
+export function CheckRow({ isChecked, tone, children, ...rest }: CheckRowProps): ReactElement {
   return (
     <Tappable
       {...rest}
       aria-checked={isChecked}
-      style={[useCardStyle(isChecked), layout.row, styles.row, isChecked && styles.checked]}
+      style={[useCardStyle(isChecked, tone), layout.row, styles.row, isChecked && styles.checked]}
     >
-      <CheckMark isChecked={isChecked} />
       {children}
+      <CheckMark role={rest.role} isChecked={isChecked} tone={tone} />
     </Tappable>
   );
 }

@@ -1,9 +1,10 @@
 /** The app's one dialog. It shows for as long as it is rendered. */
 
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SCRIM, spacing } from '../../constants/theme';
+import { useKeyboard } from '../../hooks/useKeyboard';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
@@ -16,12 +17,24 @@ interface DialogProps {
   /** The safe choice, which is also what Back, Escape and a tap outside do. */
   cancel: ButtonProps;
   destroy?: ButtonProps;
+  /** The children are a list that scrolls by itself. */
+  holdsList?: boolean;
   children?: ReactNode;
 }
 
-export function Dialog({ title, message, cancel, destroy, children }: DialogProps): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
-  const margins = { marginTop: top + spacing.lg, marginBottom: bottom + spacing.lg };
+export function Dialog(props: DialogProps): ReactElement {
+  const { title, message, cancel, destroy, holdsList = false, children } = props;
+  const marginTop = useSafeAreaInsets().top + spacing.lg;
+  const marginBottom = useKeyboard().coveredHeight + spacing.lg;
+  const content = (
+    <View style={styles.content}>
+      <Heading>{title}</Heading>
+      {message !== undefined && <AppText tone="muted">{message}</AppText>}
+      {children}
+      <Button {...cancel} variant={destroy ? 'primary' : 'text'} />
+      {destroy && <Button {...destroy} variant="danger" />}
+    </View>
+  );
   return (
     <Modal
       transparent
@@ -30,19 +43,17 @@ export function Dialog({ title, message, cancel, destroy, children }: DialogProp
       aria-label={title}
       onRequestClose={cancel.onPress}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Card style={[styles.card, margins]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Heading>{title}</Heading>
-            {message !== undefined && <AppText tone="muted">{message}</AppText>}
-            {children}
-            <Button {...cancel} variant={destroy ? 'primary' : 'text'} />
-            {destroy && <Button {...destroy} variant="danger" />}
-          </ScrollView>
+      <View onAccessibilityEscape={cancel.onPress} style={styles.scrim}>
+        <Card style={[styles.card, { marginTop, marginBottom }]}>
+          {holdsList ? (
+            content
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+          )}
         </Card>
         {/* After the card, so that the first focus falls inside the card. */}
         <TouchArea onPress={cancel.onPress} style={StyleSheet.absoluteFill} />
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
@@ -56,5 +67,5 @@ const styles = StyleSheet.create({
     backgroundColor: SCRIM,
   },
   card: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH - 2 * spacing.xxxl },
-  content: { gap: spacing.md },
+  content: { flexShrink: 1, gap: spacing.md },
 });

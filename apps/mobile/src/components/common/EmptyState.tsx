@@ -2,21 +2,22 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { spacing, type Tone } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps {
   icon: IconName;
+  tone?: Tone;
   title: string;
   hint: string;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, tone, title, hint, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.box}>
-      <Icon name={icon} size="xl" />
+      <Icon name={icon} size="xl" tone={tone} />
       <AppText variant="heading" centered>
         {title}
       </AppText>

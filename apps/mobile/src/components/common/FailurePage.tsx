@@ -14,7 +14,7 @@ interface FailurePageProps {
 export function FailurePage({ title, hint, onRetry }: FailurePageProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.centre}>
-      <EmptyState icon="cloudy-night-outline" title={title} hint={hint}>
+      <EmptyState icon="weather-night-partly-cloudy" title={title} hint={hint}>
         {onRetry && <Button title="Try again" onPress={onRetry} />}
       </EmptyState>
     </ScrollView>

@@ -1,13 +1,13 @@
 /** An icon. Icons only repeat what is written, so screen readers skip them. */
 
-import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
 const SIZES = { sm: 18, md: 22, lg: 24, xl: 40 } as const;
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -16,5 +16,7 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 'md', tone = 'accent' }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={SIZES[size]} color={useTheme()[tone]} />;
+  return (
+    <MaterialCommunityIcons aria-hidden name={name} size={SIZES[size]} color={useTheme()[tone]} />
+  );
 }

@@ -10,6 +10,7 @@ interface LengthPillsProps {
   label: string;
   value: SessionLength;
   onChange: (minutes: SessionLength) => void;
+  isQuiet?: boolean;
 }
 
 export function LengthPills(props: LengthPillsProps): ReactElement {

@@ -21,7 +21,7 @@ export function ListRow({
   title,
   icon,
   value = '',
-  trailing = <Icon name="chevron-forward" size="sm" tone="muted" />,
+  trailing = <Icon name="chevron-right" size="sm" tone="muted" />,
   ...rest
 }: ListRowProps): ReactElement {
   return (
@@ -32,7 +32,7 @@ export function ListRow({
       style={[layout.row, styles.row]}
     >
       {icon && <Icon name={icon} />}
-      <View style={[layout.fill, layout.spread]}>
+      <View style={[styles.words, layout.spread]}>
         <AppText style={layout.shrink}>{title}</AppText>
         {value !== '' && (
           <AppText tone="muted" style={layout.shrink}>
@@ -46,5 +46,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1 },
   row: { minHeight: 48, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,7 @@
-/** The scrolling body of a screen, under its title. */
+/** The scrolling body of a screen, and its title. */
 
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { layout } from './layout';
@@ -9,22 +9,17 @@ import { layout } from './layout';
 interface PageTitleProps {
   title: string;
   subtitle?: string;
+  emblem?: ReactNode;
   /** A control beside the title, such as Close. */
   action?: ReactNode;
 }
 
-interface PageProps extends PageTitleProps {
-  ref?: Ref<ScrollView>;
-  /** A page with no control in it takes the focus itself, so that a keyboard can scroll it. */
-  hasOnlyText?: boolean;
-  children: ReactNode;
-}
-
-export function PageTitle({ title, subtitle, action }: PageTitleProps): ReactElement {
+export function PageTitle({ title, subtitle, emblem, action }: PageTitleProps): ReactElement {
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.title]}>
+      {emblem}
       <View style={layout.fill}>
-        <AppText variant="title" role="heading" aria-level={1}>
+        <AppText variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.5}>
           {title}
         </AppText>
         {subtitle !== undefined && <AppText tone="muted">{subtitle}</AppText>}
@@ -34,20 +29,17 @@ export function PageTitle({ title, subtitle, action }: PageTitleProps): ReactEle
   );
 }
 
-export function Page({ ref, hasOnlyText, children, ...title }: PageProps): ReactElement {
+export function Page(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
-      ref={ref}
-      tabIndex={hasOnlyText ? 0 : undefined}
+      {...props}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={pageStyles.content}
-    >
-      <PageTitle {...title} />
-      {children}
-    </ScrollView>
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
-export const pageStyles = StyleSheet.create({
-  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xl, gap: spacing.md },
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.sm },
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.md },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { layout } from './layout';
 import { Tappable } from './Tappable';
 
 interface PillsProps<Id> {
@@ -12,23 +13,22 @@ interface PillsProps<Id> {
   options: readonly { id: Id; label: string; spoken?: string }[];
   value: Id;
   onChange: (id: Id) => void;
-  /** `fill` shares the row's width out; `hug` is as wide as its words; `round` fits one digit. */
-  fit?: 'fill' | 'hug' | 'round';
+  /** `words` wrap under large text; `digits` always share one row. */
+  holds?: 'words' | 'digits';
+  /** The chosen pill is tinted, not filled. */
+  isQuiet?: boolean;
 }
 
-export function Pills<Id>({
-  label,
-  options,
-  value,
-  onChange,
-  fit = 'fill',
-}: PillsProps<Id>): ReactElement {
-  const { accent, card, border } = useTheme();
+export function Pills<Id>(props: PillsProps<Id>): ReactElement {
+  const { label, options, value, onChange, holds = 'words', isQuiet = false } = props;
+  const { accent, tint, card, border } = useTheme();
+  const chosen = { backgroundColor: isQuiet ? tint : accent, borderColor: accent, borderWidth: 2 };
+  const other = { backgroundColor: card, borderColor: border, borderWidth: 1 };
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, fit === 'round' && styles.tight]}
+      style={holds === 'words' ? layout.wrap : layout.tightRow}
     >
       {options.map((option) => {
         const isChosen = option.id === value;
@@ -39,17 +39,11 @@ export function Pills<Id>({
             label={option.spoken ?? option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.id)}
-            style={[
-              styles.pill,
-              styles[fit],
-              isChosen
-                ? { backgroundColor: accent, borderColor: accent }
-                : { backgroundColor: card, borderColor: border },
-            ]}
+            style={[styles.pill, styles[holds], isChosen ? chosen : other]}
           >
             <AppText
-              variant={TEXT[fit === 'hug' ? 'small' : 'regular'][isChosen ? 'chosen' : 'other']}
-              tone={isChosen ? 'onAccent' : 'text'}
+              variant={isChosen ? 'strong' : 'label'}
+              tone={isChosen && !isQuiet ? 'onAccent' : 'text'}
             >
               {option.label}
             </AppText>
@@ -60,21 +54,8 @@ export function Pills<Id>({
   );
 }
 
-const TEXT = {
-  regular: { chosen: 'strong', other: 'label' },
-  small: { chosen: 'smallStrong', other: 'smallLabel' },
-} as const;
-
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tight: { columnGap: 2 },
-  pill: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 1,
-  },
-  fill: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  hug: { paddingHorizontal: spacing.lg },
-  round: { paddingHorizontal: spacing.xs },
+  pill: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  words: { flexGrow: 1, minWidth: '30%', paddingHorizontal: spacing.sm },
+  digits: { flex: 1, minWidth: 0 },
 });

@@ -32,9 +32,9 @@ export function SoundPicker({ onPicked }: SoundPickerProps): ReactElement {
           }}
           trailing={
             isChoiceLocked(sound) ? (
-              <Icon name="lock-closed-outline" size="lg" tone="muted" />
+              <Icon name="lock-outline" size="lg" tone="muted" />
             ) : (
-              <CheckMark isChecked={sound.id === soundId} />
+              <CheckMark role="radio" isChecked={sound.id === soundId} />
             )
           }
         />

@@ -13,11 +13,11 @@ import { useInputTapGuard } from '../../hooks/useTapGuard';
 import { useTheme } from '../../hooks/useTheme';
 import { useCardStyle } from './Card';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
   label: string;
 }
 
-export function TextField({ label, style, onFocus, ...rest }: TextFieldProps): ReactElement {
+export function TextField({ label, style, ...rest }: TextFieldProps): ReactElement {
   const { text, muted, accent } = useTheme();
   const input = useRef<TextInput>(null);
   const { touchProps, didTapCount } = useInputTapGuard();
@@ -26,7 +26,7 @@ export function TextField({ label, style, onFocus, ...rest }: TextFieldProps): R
       {...rest}
       {...touchProps}
       ref={input}
-      onFocus={(event) => (didTapCount() ? onFocus?.(event) : input.current?.blur())}
+      onFocus={() => didTapCount() || input.current?.blur()}
       aria-label={label}
       placeholderTextColor={muted}
       cursorColor={accent}

@@ -7,6 +7,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   /** Two ends of a line, which fall onto two lines when large text needs the room. */
   spread: {
     flexDirection: 'row',
@@ -15,6 +16,6 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   stack: { gap: spacing.sm },
 });

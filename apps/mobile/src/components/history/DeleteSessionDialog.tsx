@@ -2,28 +2,35 @@
 
 import type { Session } from '@morning/rules';
 import type { ReactElement } from 'react';
-import { useStreakWithout } from '../../hooks/useSessionDetail';
+import { useToday } from '../../hooks/useRecords';
+import { useDeletion } from '../../hooks/useSessionDetail';
+import { dayText } from '../../text/dates';
+import { joinParts } from '../../text/wording';
 import { Dialog } from '../common/Dialog';
 
 interface DeleteSessionDialogProps {
   session: Session;
-  onConfirm: () => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
-export function DeleteSessionDialog({
-  session,
-  onConfirm,
-  onCancel,
-}: DeleteSessionDialogProps): ReactElement {
-  const { before, after } = useStreakWithout(session);
-  const drop = after < before ? `Your current streak will drop from ${before} to ${after}. ` : '';
+export function DeleteSessionDialog({ session, onClose }: DeleteSessionDialogProps): ReactElement {
+  const { streakBefore, streakAfter, confirm } = useDeletion(session);
+  const sentences = [
+    `The session of ${dayText(session.localDate, useToday())} will be gone for good.`,
+    streakAfter < streakBefore &&
+      `Your current streak will drop from ${streakBefore} to ${streakAfter}.`,
+    'Your best streak and milestones stay.',
+  ];
+  function deleteAndClose(): void {
+    onClose();
+    confirm();
+  }
   return (
     <Dialog
       title="Delete this session?"
-      message={`${drop}Your best streak and milestones stay. This can't be undone.`}
-      destroy={{ title: 'Delete session', onPress: onConfirm }}
-      cancel={{ title: 'Keep session', onPress: onCancel }}
+      message={joinParts(sentences, ' ')}
+      cancel={{ title: 'Keep session', onPress: onClose }}
+      destroy={{ title: 'Delete session', onPress: deleteAndClose }}
     />
   );
 }

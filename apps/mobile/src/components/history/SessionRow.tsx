@@ -4,7 +4,15 @@ import { activitiesIn, isCompleted, type Session } from '@morning/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { activitiesText, dateText, joinParts, lengthText, moodText } from '../../text/wording';
+import { useOpenSession } from '../../hooks/useSessionDetail';
+import { dateText, startTimeText } from '../../text/dates';
+import {
+  activitiesText,
+  ADD_ACTIVITIES,
+  joinParts,
+  lengthText,
+  moodText,
+} from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -13,54 +21,51 @@ import { Tappable } from '../common/Tappable';
 
 // More than two lines can hold. Laying out a whole long note would slow the list.
 const PREVIEW = /^.{0,160}/su;
-const INVITATION = 'Add activities';
 
 interface SessionRowProps {
   session: Session;
-  onOpen: (id: string) => void;
 }
 
-export const SessionRow = memo(function SessionRow({
-  session,
-  onOpen,
-}: SessionRowProps): ReactElement {
-  const { id, localDate, activities, note } = session;
+export const SessionRow = memo(function SessionRow({ session }: SessionRowProps): ReactElement {
+  const open = useOpenSession();
+  const { localDate, activities, note } = session;
   const isInvited = isCompleted(session) && activities.length === 0;
-  const preview = PREVIEW.exec(note.trim())?.[0] ?? '';
+  const preview = PREVIEW.exec(note.trim().replace(/\n\s+/g, '\n'))?.[0] ?? '';
+  const startTime = startTimeText(session);
   const spoken = [
     dateText(localDate, 'full'),
     lengthText(session, 'minutes'),
     moodText(session),
-    isInvited ? INVITATION : activitiesText(activities),
+    isInvited ? ADD_ACTIVITIES : activitiesText(activities),
   ];
   return (
     <Tappable
       role="button"
       testID="session-row"
       label={joinParts(spoken, ', ')}
-      accessibilityHint={preview}
-      onPress={() => onOpen(id)}
+      accessibilityHint={joinParts([`From ${startTime}`, preview], '. ')}
+      onPress={() => open(session)}
       style={[useCardStyle(), styles.row]}
     >
-      <View style={layout.spread}>
-        <AppText variant="strong">{dateText(localDate, 'short')}</AppText>
-        <View style={layout.row}>
-          {activitiesIn(activities).map(({ icon }) => (
-            <Icon key={icon} name={icon} size="sm" />
-          ))}
-        </View>
+      <View style={[layout.wrap, styles.head]}>
+        <AppText variant="strong" style={styles.date}>
+          {dateText(localDate, 'short')}
+        </AppText>
+        {activitiesIn(activities).map(({ id, icon }) => (
+          <Icon key={id} name={icon} tone={id} />
+        ))}
+        {isInvited && (
+          <AppText variant="smallLabel" tone="accent">
+            {ADD_ACTIVITIES}
+          </AppText>
+        )}
       </View>
       <AppText variant="small" tone="muted">
-        {joinParts([lengthText(session, 'min'), moodText(session)])}
+        {joinParts([startTime, lengthText(session, 'min'), moodText(session)])}
       </AppText>
       {preview !== '' && (
         <AppText variant="small" numberOfLines={2}>
           {preview}
-        </AppText>
-      )}
-      {isInvited && (
-        <AppText variant="smallLabel" tone="accent">
-          {INVITATION}
         </AppText>
       )}
     </Tappable>
@@ -68,5 +73,7 @@ export const SessionRow = memo(function SessionRow({
 });
 
 const styles = StyleSheet.create({
-  row: { marginTop: spacing.md, paddingVertical: spacing.lg, gap: spacing.xs },
+  row: { marginBottom: spacing.sm, paddingVertical: spacing.md, gap: 2 },
+  head: { alignItems: 'center' },
+  date: { flexGrow: 1 },
 });

@@ -1,55 +1,106 @@
-/** Completed minutes on each of the last seven days. */
+/** The last seven days: a bar of minutes for each, over a row of dots for each activity. */
 
-import type { ChartDay } from '@morning/rules';
-import type { ReactElement } from 'react';
+import { ACTIVITIES, barFill, type Activity, type DaySummary } from '@morning/rules';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
-import { spacing } from '../../constants/theme';
-import { dateText } from '../../text/wording';
+import Svg, { Circle, Rect } from 'react-native-svg';
+import { useToday } from '../../hooks/useRecords';
 import { useTheme } from '../../hooks/useTheme';
+import { dateText } from '../../text/dates';
 import { AppText } from '../common/AppText';
+import { DayCell } from '../common/DayCell';
+import { Icon } from '../common/Icon';
+import { layout } from '../common/layout';
 
-const HEIGHT = 90;
-const BAR_WIDTH = 24;
-const EMPTY_BAR_HEIGHT = 4;
+const BAR = { width: 20, tallest: 66, empty: 4 };
+const ROW_HEIGHT = 26;
 
 interface SevenDayChartProps {
-  days: readonly ChartDay[];
+  days: readonly DaySummary[];
+  hasActivities: boolean;
 }
 
-export function SevenDayChart({ days }: SevenDayChartProps): ReactElement {
-  const { accent, border } = useTheme();
-  const spoken = days.map(({ day, minutes }) => `${dateText(day, 'long')}: ${minutes} minutes`);
+interface DayColumnProps {
+  summary: DaySummary;
+  rows: readonly Activity[];
+}
+
+function ChartText(props: ComponentProps<typeof AppText>): ReactElement {
+  return <AppText variant="tiny" tone="muted" maxFontSizeMultiplier={1.1} {...props} />;
+}
+
+function DayColumn({ summary, rows }: DayColumnProps): ReactElement {
+  const theme = useTheme();
+  const { day, state, minutes, activities } = summary;
+  const isToday = day === useToday();
+  const height = barFill(minutes) * BAR.tallest || BAR.empty;
   return (
-    <View accessible role="img" aria-label={spoken.join('. ')} style={styles.chart}>
-      {days.map(({ day, fill }, index) => {
-        const height = fill > 0 ? fill * HEIGHT : EMPTY_BAR_HEIGHT;
-        return (
-          <View key={day} style={styles.column}>
-            <Svg width={BAR_WIDTH} height={HEIGHT}>
-              <Rect
-                y={HEIGHT - height}
-                width={BAR_WIDTH}
-                height={height}
-                rx={Math.min(6, height / 2)}
-                fill={fill > 0 ? accent : border}
-              />
-            </Svg>
-            <AppText
-              variant={index === days.length - 1 ? 'smallStrong' : 'small'}
-              tone="muted"
-              maxFontSizeMultiplier={1.1}
-            >
-              {dateText(day, 'weekday')}
-            </AppText>
+    <DayCell
+      testID="day-column"
+      summary={summary}
+      outcome={state === 'frozen' ? 'frozen' : `${minutes} minutes`}
+      style={styles.column}
+    >
+      {minutes > 0 && <ChartText>{minutes}</ChartText>}
+      {state === 'frozen' ? (
+        <Icon name="snowflake" size="sm" />
+      ) : (
+        <Svg width={BAR.width} height={height}>
+          <Rect
+            width={BAR.width}
+            height={height}
+            rx={Math.min(5, height / 2)}
+            fill={minutes > 0 ? theme.accent : theme.border}
+          />
+        </Svg>
+      )}
+      <View style={styles.line}>
+        <ChartText {...(isToday && { variant: 'tinyStrong', tone: 'text' })}>
+          {dateText(day, 'shortWeekday')}
+        </ChartText>
+      </View>
+      <Svg width={BAR.width} height={rows.length * ROW_HEIGHT}>
+        {rows.map(({ id }, row) => (
+          <Circle
+            key={id}
+            cx={BAR.width / 2}
+            cy={(row + 0.5) * ROW_HEIGHT}
+            {...(activities.includes(id)
+              ? { r: 7, fill: theme[id] }
+              : { r: 2.5, fill: theme.border })}
+          />
+        ))}
+      </Svg>
+    </DayCell>
+  );
+}
+
+export function SevenDayChart({ days, hasActivities }: SevenDayChartProps): ReactElement {
+  const rows = hasActivities ? ACTIVITIES : [];
+  return (
+    <View style={styles.chart}>
+      {/* Each day names its own activities to a screen reader. */}
+      <View aria-hidden style={styles.names}>
+        {rows.map(({ id, icon, label }) => (
+          <View key={id} style={[layout.tightRow, styles.name]}>
+            <Icon name={icon} size="sm" tone={id} />
+            <ChartText numberOfLines={1} style={layout.shrink}>
+              {label}
+            </ChartText>
           </View>
-        );
-      })}
+        ))}
+      </View>
+      {days.map((summary) => (
+        <DayColumn key={summary.day} summary={summary} rows={rows} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  names: { flexShrink: 1, justifyContent: 'flex-end' },
+  name: { height: ROW_HEIGHT },
+  column: { flexGrow: 1, flexBasis: 30, justifyContent: 'flex-end' },
+  line: { height: ROW_HEIGHT, justifyContent: 'center' },
 });

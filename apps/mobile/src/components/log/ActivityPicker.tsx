@@ -1,9 +1,16 @@
-/** The five activities as check rows, and the shortcut that repeats last time's. */
+/** The five activities as check rows, and the shortcut that adds last time's. */
 
-import { ACTIVITIES, toggleActivity, type ActivityId, type LogEdit } from '@morning/rules';
+import {
+  ACTIVITIES,
+  inCatalogOrder,
+  toggleActivity,
+  type ActivityId,
+  type LogEdit,
+} from '@morning/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import type { EarlierMornings } from '../../hooks/useEarlierMornings';
 import { activitiesText } from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { CheckRow } from '../common/CheckRow';
@@ -12,26 +19,29 @@ import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
 import { Tappable } from '../common/Tappable';
 
-interface ActivityPickerProps {
+interface ActivityPickerProps extends EarlierMornings {
   value: ActivityId[];
-  lastTime: ActivityId[];
+  offersLastTime: boolean;
   onEdit: (edit: LogEdit) => void;
 }
 
-export const ActivityPicker = memo(function ActivityPicker({
-  value,
-  lastTime,
-  onEdit,
-}: ActivityPickerProps): ReactElement {
+export const ActivityPicker = memo(function ActivityPicker(
+  props: ActivityPickerProps,
+): ReactElement {
+  const { value, lastTime, lastDone, offersLastTime, onEdit } = props;
+  const hasShortcut = offersLastTime && lastTime.length > 0;
   const shortcut = `Same as last time: ${activitiesText(lastTime)}`;
+  const addLastTime: LogEdit = (log) => ({
+    activities: inCatalogOrder([...log.activities, ...lastTime]),
+  });
   return (
-    <View style={lastTime.length === 0 && layout.stack}>
+    <View style={!hasShortcut && layout.stack}>
       <Heading>What did you do?</Heading>
-      {lastTime.length > 0 && (
+      {hasShortcut && (
         <Tappable
           role="button"
           label={shortcut}
-          onPress={() => onEdit(() => ({ activities: lastTime }))}
+          onPress={() => onEdit(addLastTime)}
           style={[layout.row, styles.shortcut]}
         >
           <Icon name="repeat" size="sm" />
@@ -46,13 +56,18 @@ export const ActivityPicker = memo(function ActivityPicker({
             key={id}
             role="checkbox"
             label={label}
+            accessibilityHint={lastDone[id] && `Last done ${lastDone[id]}`}
+            tone={id}
             isChecked={value.includes(id)}
             onPress={() => onEdit((log) => ({ activities: toggleActivity(log.activities, id) }))}
           >
-            <AppText variant="label" style={layout.fill}>
-              {label}
-            </AppText>
-            <Icon name={icon} size="lg" />
+            <Icon name={icon} size="lg" tone={id} />
+            <View style={[layout.fill, layout.spread]}>
+              <AppText variant="label">{label}</AppText>
+              <AppText variant="small" tone="muted">
+                {lastDone[id]}
+              </AppText>
+            </View>
           </CheckRow>
         ))}
       </View>

@@ -33,7 +33,7 @@ function MoodTile({ mood, isChosen, onPress }: MoodTileProps): ReactElement {
       <AppText variant="label">{mood.label}</AppText>
       {isChosen && (
         <View style={styles.tick}>
-          <Icon name="checkmark-circle" size="sm" />
+          <Icon name="check-circle" size="sm" />
         </View>
       )}
     </Tappable>

@@ -2,14 +2,20 @@
 
 import { NOTE_LIMIT } from '@morning/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
 import { TextField } from '../common/TextField';
 
-interface NoteFieldProps extends Pick<TextInputProps, 'onChangeText' | 'onFocus' | 'onBlur'> {
+const LEAST_HEIGHT = 96;
+const COUNTER_AND_MARGINS = 56;
+
+interface NoteFieldProps {
   value: string;
+  onChangeText: (note: string) => void;
+  /** The height left above the keyboard. A longer note scrolls inside it, following the cursor. */
+  room?: number;
 }
 
 // `toLocaleString` would build an Intl formatter on every keystroke.
@@ -17,7 +23,8 @@ function grouped(count: number): string {
   return String(count).replace(/\B(?=\d{3}$)/, ',');
 }
 
-export function NoteField(props: NoteFieldProps): ReactElement {
+export function NoteField({ room, ...props }: NoteFieldProps): ReactElement {
+  const maxHeight = room && Math.max(room - COUNTER_AND_MARGINS, LEAST_HEIGHT);
   const { length } = props.value;
   const warning = length >= NOTE_LIMIT ? 'Limit reached' : '';
   const count = `${grouped(length)} / ${grouped(NOTE_LIMIT)}`;
@@ -30,7 +37,7 @@ export function NoteField(props: NoteFieldProps): ReactElement {
         placeholder="Note (optional)"
         multiline
         maxLength={NOTE_LIMIT}
-        style={styles.input}
+        style={[styles.input, { maxHeight }]}
       />
       <AppText variant="tiny" tone={warning ? 'accent' : 'muted'} style={styles.counter}>
         {warning ? `${warning} · ${count}` : count}
@@ -40,8 +47,12 @@ export function NoteField(props: NoteFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { flexGrow: 1, gap: spacing.xs },
-  // Capped so that the whole field fits above the keyboard; a longer note scrolls inside it.
-  input: { flexGrow: 1, minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
+  box: { gap: spacing.xs },
+  input: {
+    minHeight: LEAST_HEIGHT,
+    textAlignVertical: 'top',
+    // Phones grow a text box with its text by themselves.
+    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
+  },
   counter: { textAlign: 'right' },
 });

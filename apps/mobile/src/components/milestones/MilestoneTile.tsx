@@ -3,7 +3,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { countText, dateText } from '../../text/wording';
+import { dateText } from '../../text/dates';
+import { countText } from '../../text/wording';
 import type { Milestone } from '../../hooks/useMilestones';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -22,7 +23,7 @@ export function MilestoneTile({ hours, reachedOn }: Milestone): ReactElement {
       style={[styles.tile, reachedOn !== null && { backgroundColor }]}
     >
       <Icon
-        name={reachedOn ? 'ribbon' : 'lock-closed-outline'}
+        name={reachedOn ? 'medal' : 'lock-outline'}
         size="xl"
         tone={reachedOn ? 'accent' : 'muted'}
       />

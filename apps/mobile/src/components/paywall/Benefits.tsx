@@ -8,10 +8,10 @@ import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
 
 const BENEFITS = [
-  { icon: 'moon-outline', text: 'Three dark themes' },
-  { icon: 'musical-notes-outline', text: 'All ambient sounds' },
-  { icon: 'stats-chart-outline', text: 'A monthly heatmap, totals and insights' },
-  { icon: 'snow-outline', text: 'Two streak freezes each month' },
+  { icon: 'weather-night', text: 'Three dark themes' },
+  { icon: 'music-note-outline', text: 'All ambient sounds' },
+  { icon: 'chart-box-outline', text: 'A monthly heatmap, totals and insights' },
+  { icon: 'snowflake', text: 'Two streak freezes each month' },
 ] as const;
 
 export function Benefits(): ReactElement {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle } from 'react-native-progress';
 import { fontFamily, spacing } from '../../constants/theme';
+import { twoDigits } from '../../text/dates';
 import { countText } from '../../text/wording';
 import { useTimeLeft } from '../../hooks/useRunningSession';
 import { useTheme } from '../../hooks/useTheme';
@@ -20,14 +21,10 @@ interface CountdownProps {
   endsAt: string;
 }
 
-function padded(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 /** A bare string, so that each second changes one text node and renders nothing else. */
 function Digits({ session }: Pick<CountdownProps, 'session'>): string {
   const seconds = useTimeLeft(session, SECOND_MS) / SECOND_MS;
-  return `${padded(Math.floor(seconds / 60))}:${padded(seconds % 60)}`;
+  return `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`;
 }
 
 export function Countdown({ session, endsAt }: CountdownProps): ReactElement {

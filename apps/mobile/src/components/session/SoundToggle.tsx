@@ -12,8 +12,8 @@ import { layout } from '../common/layout';
 import { Tappable } from '../common/Tappable';
 
 const LOOKS = {
-  playing: { verb: 'Mute', icon: 'volume-high-outline', suffix: '' },
-  muted: { verb: 'Unmute', icon: 'volume-mute-outline', suffix: ' · muted' },
+  playing: { verb: 'Mute', icon: 'volume-high', suffix: '' },
+  muted: { verb: 'Unmute', icon: 'volume-off', suffix: ' · muted' },
   halted: { verb: 'Play', icon: 'play-outline', suffix: ' · tap to play' },
 } as const;
 

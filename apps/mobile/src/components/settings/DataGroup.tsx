@@ -14,7 +14,11 @@ export function DataGroup(): ReactElement {
         <GroupBlock>
           <AppText tone="muted">Your records live only on this device.</AppText>
         </GroupBlock>
-        <ListRow icon="trash-outline" title="Delete all data" onPress={() => setIsAsking(true)} />
+        <ListRow
+          icon="trash-can-outline"
+          title="Delete all data"
+          onPress={() => setIsAsking(true)}
+        />
       </SettingsGroup>
       {isAsking && <DeleteAllDialog onClose={() => setIsAsking(false)} />}
     </>

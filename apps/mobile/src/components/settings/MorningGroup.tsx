@@ -26,7 +26,7 @@ export function MorningGroup(): ReactElement {
       </GroupBlock>
       <GroupBlock>
         <AppText>Weekly goal, in days</AppText>
-        <Pills label="Weekly goal" options={GOALS} value={goal} onChange={setGoal} fit="round" />
+        <Pills label="Weekly goal" options={GOALS} value={goal} onChange={setGoal} holds="digits" />
       </GroupBlock>
     </SettingsGroup>
   );

@@ -23,7 +23,7 @@ function Swatch({ isDark, isChosen, isLocked }: SwatchProps): ReactElement {
   const backgroundColor = gradient[isDark ? 2 : 0];
   return (
     <View style={[styles.swatch, { backgroundColor, borderColor: isChosen ? accent : border }]}>
-      {(isChosen || isLocked) && <Icon name={isLocked ? 'lock-closed' : 'checkmark'} />}
+      {(isChosen || isLocked) && <Icon name={isLocked ? 'lock' : 'check'} />}
     </View>
   );
 }

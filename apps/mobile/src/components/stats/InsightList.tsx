@@ -12,7 +12,7 @@ import { Icon, type IconName } from '../common/Icon';
 import { layout } from '../common/layout';
 
 const KINDS: Record<Insight['kind'], { title: string; unit: string; icon: IconName }> = {
-  mood: { title: 'Most common mood', unit: 'session', icon: 'happy-outline' },
+  mood: { title: 'Most common mood', unit: 'session', icon: 'emoticon-happy-outline' },
   weekday: { title: 'Best day of week', unit: 'morning', icon: 'calendar-outline' },
   activity: { title: 'Top activity', unit: 'session', icon: 'star-outline' },
 };

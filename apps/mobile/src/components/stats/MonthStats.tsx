@@ -1,46 +1,60 @@
 /** All of Stats for the chosen month. */
 
-import type { ReactElement } from 'react';
+import type { ActivityId } from '@morning/rules';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { dateText } from '../../text/wording';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useStats } from '../../hooks/useStats';
+import { dateText } from '../../text/dates';
+import { ActivityFilter } from '../common/ActivityFilter';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { layout } from '../common/layout';
-import { ActivityCard } from './ActivityCard';
+import { ActivityStoryCard } from './ActivityStoryCard';
+import { Heatmap } from './Heatmap';
 import { InsightList } from './InsightList';
-import { MonthOverview } from './MonthOverview';
-import { MoodCard } from './MoodCard';
+import { MonthTallies } from './MonthTallies';
+import { MonthTotals } from './MonthTotals';
 
 export function MonthStats(): ReactElement {
-  const { figures, hasLaterMonth, step } = useStats();
-  const stepper = (
-    <View style={layout.row}>
-      <IconButton icon="chevron-back" label="Previous month" onPress={() => step(-1)} />
-      <AppText
-        variant="heading"
-        role="heading"
-        aria-level={2}
-        aria-live="polite"
-        centered
-        maxFontSizeMultiplier={1.5}
-        style={layout.fill}
-      >
-        {dateText(figures.month, 'monthAndYear')}
-      </AppText>
-      <IconButton
-        icon="chevron-forward"
-        label="Next month"
-        disabled={!hasLaterMonth}
-        onPress={() => step(1)}
-      />
-    </View>
-  );
+  const { figures, hasEarlierMonth, hasLaterMonth, step } = useStats();
+  const [activity, setActivity] = useState<ActivityId | null>(null);
+  const title = dateText(figures.month, 'monthAndYear');
+  useChangeAnnouncement(title);
   return (
     <>
-      <MonthOverview figures={figures} header={stepper} />
-      <ActivityCard figures={figures} />
-      <MoodCard moods={figures.moods} />
+      <View>
+        <View style={layout.tightRow}>
+          <IconButton
+            icon="chevron-left"
+            label="Previous month"
+            disabled={!hasEarlierMonth}
+            onPress={() => step(-1)}
+          />
+          <View aria-live="polite" collapsable={false} style={layout.fill}>
+            <AppText
+              variant="title"
+              role="heading"
+              aria-level={1}
+              centered
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </AppText>
+          </View>
+          <IconButton
+            icon="chevron-right"
+            label="Next month"
+            disabled={!hasLaterMonth}
+            onPress={() => step(1)}
+          />
+        </View>
+        <ActivityFilter value={activity} onChange={setActivity} />
+      </View>
+      <Heatmap figures={figures} activity={activity} />
+      {activity && <ActivityStoryCard activity={activity} figures={figures} />}
+      <MonthTotals {...figures} />
+      <MonthTallies {...figures} />
       <InsightList figures={figures} />
     </>
   );

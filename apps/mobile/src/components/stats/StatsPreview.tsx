@@ -1,6 +1,12 @@
 /** What a free user sees of Stats: blurred sample figures, never their own, and Unlock. */
 
-import { daysOfMonth, monthFigures, newSession, type Session } from '@morning/rules';
+import {
+  daysOfMonth,
+  monthFigures,
+  newSession,
+  type MonthFigures,
+  type Session,
+} from '@morning/rules';
 import { useNavigation } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
@@ -10,22 +16,32 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
-import { MonthOverview } from './MonthOverview';
+import { PageTitle } from '../common/Page';
+import { Heatmap } from './Heatmap';
+import { MonthTotals } from './MonthTotals';
 
 const SAMPLE_MONTH = '2026-06';
 // A character a day: completed, abandoned or none.
 const SAMPLE_DAYS = 'cccc.c.ccacc..ccccc.cc.ccacc.c';
 
-const SAMPLE_SESSIONS = daysOfMonth(SAMPLE_MONTH).flatMap((today, index): Session[] => {
-  if (SAMPLE_DAYS[index] === '.') return [];
-  const session = newSession({ id: today, plannedMinutes: 60, soundId: null }, { now: 0, today });
-  return [{ ...session, status: SAMPLE_DAYS[index] === 'c' ? 'completed' : 'abandoned' }];
-});
+function sampleFigures(): MonthFigures {
+  const moment = { now: 0, today: `${SAMPLE_MONTH}-30`, utcOffsetMinutes: 0 };
+  const sessions = daysOfMonth(SAMPLE_MONTH).flatMap((localDate, index): Session[] => {
+    if (SAMPLE_DAYS[index] === '.') return [];
+    const session = newSession({ id: localDate, plannedMinutes: 60, soundId: null }, moment);
+    return [
+      { ...session, localDate, status: SAMPLE_DAYS[index] === 'c' ? 'completed' : 'abandoned' },
+    ];
+  });
+  return monthFigures({ sessions, freezes: [] }, SAMPLE_MONTH, moment);
+}
 
 export function StatsPreview(): ReactElement {
   const navigation = useNavigation();
+  const figures = sampleFigures();
   return (
     <>
+      <PageTitle title="Stats" />
       <Card>
         <Heading>See your month at a glance</Heading>
         <AppText tone="muted">
@@ -35,10 +51,22 @@ export function StatsPreview(): ReactElement {
         <Button title="Unlock" onPress={() => navigation.navigate('Paywall')} />
       </Card>
       <View aria-hidden style={styles.sample}>
-        <MonthOverview
-          figures={monthFigures(SAMPLE_SESSIONS, SAMPLE_MONTH, `${SAMPLE_MONTH}-30`)}
+        {/* With no session behind it, a day is not a button. */}
+        <Heatmap
+          figures={{
+            ...figures,
+            days: figures.days.map((day) => ({ ...day, session: undefined })),
+          }}
+          activity={null}
         />
-        <BlurView intensity={30} tint="light" style={StyleSheet.absoluteFill} />
+        <MonthTotals {...figures} />
+        {/* Without the method, Android draws only a tint. */}
+        <BlurView
+          intensity={30}
+          tint="light"
+          experimentalBlurMethod="dimezisBlurView"
+          style={StyleSheet.absoluteFill}
+        />
       </View>
     </>
   );

@@ -3,39 +3,36 @@
 import type { Activity, Mood, Tally } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { spacing, type Tone } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
+import { ProgressBar } from '../common/ProgressBar';
 
 interface TallyBarProps extends Tally<Mood | Activity> {
   outOf: number;
-  caption: string;
+  iconTone?: Tone;
+  barTone?: Tone;
 }
 
-export function TallyBar({ item, count, outOf, caption }: TallyBarProps): ReactElement {
-  const { tint, accent } = useTheme();
-  const width = `${count && (100 * count) / outOf}%` as const;
+export function TallyBar({ item, count, outOf, iconTone, barTone }: TallyBarProps): ReactElement {
+  const caption = `${count} of ${outOf}`;
   return (
-    <>
-      <Icon name={item.icon} />
+    <View accessible role="group" aria-label={`${item.label}: ${caption}`} style={layout.row}>
+      <Icon name={item.icon} tone={iconTone} />
       <View style={styles.body}>
         <View style={layout.spread}>
-          <AppText variant="label">{item.label}</AppText>
-          <AppText variant="small" tone="muted" style={layout.shrink}>
+          <AppText variant="smallLabel">{item.label}</AppText>
+          <AppText variant="small" tone="muted">
             {caption}
           </AppText>
         </View>
-        <View style={[styles.bar, { backgroundColor: tint }]}>
-          <View style={[styles.bar, { backgroundColor: accent, width }]} />
-        </View>
+        <ProgressBar count={count} outOf={outOf} tone={barTone} />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xs },
-  bar: { height: 8, borderRadius: radius.sm },
 });

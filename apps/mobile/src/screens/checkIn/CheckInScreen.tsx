@@ -2,19 +2,37 @@
 
 import type { ReactElement } from 'react';
 import { ActionBar } from '../../components/common/ActionBar';
+import { Icon } from '../../components/common/Icon';
 import { Notice } from '../../components/common/Notice';
+import { PageTitle } from '../../components/common/Page';
+import { Screen } from '../../components/common/Screen';
 import { LogForm } from '../../components/log/LogForm';
 import { useCheckIn } from '../../hooks/useCheckIn';
+import { useToday } from '../../hooks/useRecords';
+import { nearDayText, startTimeText } from '../../text/dates';
+import { joinParts } from '../../text/wording';
 
 export function CheckInScreen(): ReactElement | null {
   const checkIn = useCheckIn();
+  const today = useToday();
   if (!checkIn) return null;
-  const { draft, edit, save, skip, needsMood } = checkIn;
+  const { draft, streakDay, edit, save, skip, needsMood } = checkIn;
+  const title = (
+    <PageTitle
+      emblem={<Icon name="white-balance-sunny" size="xl" />}
+      title={`${draft.plannedMinutes} screen-free minutes`}
+      subtitle={joinParts([
+        `${nearDayText(draft.localDate, today)}, ${startTimeText(draft)}`,
+        streakDay > 0 && `day ${streakDay} of your streak`,
+      ])}
+    />
+  );
   return (
-    <LogForm key={draft.id} title="How was your morning?" session={draft} log={draft} onEdit={edit}>
+    <Screen key={draft.id}>
+      <LogForm title={title} session={draft} log={draft} onEdit={edit} />
       <ActionBar main={{ title: 'Save', onPress: save }} other={{ title: 'Skip', onPress: skip }}>
         {needsMood && <Notice message="A mood is needed to save. Choose one, or tap Skip." />}
       </ActionBar>
-    </LogForm>
+    </Screen>
   );
 }

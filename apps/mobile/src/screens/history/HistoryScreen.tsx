@@ -1,89 +1,84 @@
-/** History: every finished session, newest first, filtered by activity. */
+/** History: every finished session, newest first, by activity and from any month. */
 
-import { ACTIVITIES, entryOf, monthOf, type Session } from '@morning/rules';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { ACTIVITIES, entryOf, type ActivityId } from '@morning/rules';
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { ActivityFilter } from '../../components/common/ActivityFilter';
+import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { Heading } from '../../components/common/Heading';
-import { PageTitle, pageStyles } from '../../components/common/Page';
-import { Pills } from '../../components/common/Pills';
+import { PageTitle } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
+import { MonthHeading } from '../../components/history/MonthHeading';
+import { MonthPicker } from '../../components/history/MonthPicker';
 import { SessionRow } from '../../components/history/SessionRow';
-import type { TabRoutes } from '../../constants/routes.types';
 import { spacing } from '../../constants/theme';
-import { dateText } from '../../text/wording';
-import { useHistory } from '../../hooks/useHistory';
+import { useHistory, type HistoryProps } from '../../hooks/useHistory';
+import { dateText } from '../../text/dates';
 
-const FILTERS = [{ id: null, label: 'All', icon: 'time-outline' } as const, ...ACTIVITIES];
-
-export function HistoryScreen({ route }: BottomTabScreenProps<TabRoutes, 'History'>): ReactElement {
-  const navigation = useNavigation();
-  const { activity, filterBy, sessions } = useHistory(route.params);
-  const filter = entryOf(FILTERS, activity);
-  const list = useRef<FlatList<Session>>(null);
-  const isScrolled = useRef(false);
-  const open = useCallback(
-    (id: string) => navigation.navigate('SessionDetail', { id }),
-    [navigation],
-  );
-  // Stats can change the filter while the list is scrolled far down.
-  useEffect(() => {
-    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
-
-  function renderItem({ item, index }: ListRenderItemInfo<Session>): ReactElement {
-    const month = monthOf(item.localDate);
-    const opensMonth = !sessions[index - 1]?.localDate.startsWith(month);
+function NothingListed({ activity }: { activity: ActivityId | null }): ReactElement {
+  if (!activity) {
     return (
-      <>
-        {opensMonth && <Heading style={styles.month}>{dateText(month, 'monthAndYear')}</Heading>}
-        <SessionRow session={item} onOpen={open} />
-      </>
+      <EmptyState
+        icon="history"
+        title="No sessions yet."
+        hint="Start a morning from Home, and it will be kept here."
+      />
     );
   }
+  const { icon, label } = entryOf(ACTIVITIES, activity);
+  return (
+    <EmptyState
+      icon={icon}
+      tone={activity}
+      title={`No sessions with ${label} yet.`}
+      hint="Tick it at a check-in, or add it to an earlier session."
+    />
+  );
+}
 
+export function HistoryScreen(props: HistoryProps): ReactElement {
+  const { activity, month, show, list, hasSessions, months, listed, laterMonth } =
+    useHistory(props);
+  const picker = (
+    <MonthPicker months={months} onPick={(picked) => show({ activity, month: picked })} />
+  );
   return (
     <Screen>
-      <FlatList
-        ref={list}
-        data={sessions}
-        renderItem={renderItem}
-        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-        windowSize={3}
-        contentContainerStyle={[pageStyles.content, styles.list]}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <PageTitle title="History" />
-            <Pills
-              label="Activity"
-              options={FILTERS}
-              value={filter.id}
-              onChange={filterBy}
-              fit="hug"
-            />
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon={filter.icon}
-            title={filter.id ? `No sessions with ${filter.label} yet.` : 'No sessions yet.'}
-            hint={
-              filter.id
-                ? 'Tick it at a check-in, or add it to an earlier session.'
-                : 'Start a morning from Home, and it will be kept here.'
-            }
+      <View style={styles.header}>
+        <PageTitle title="History" action={hasSessions && picker} />
+        {hasSessions && (
+          <ActivityFilter
+            value={activity}
+            onChange={(picked) => show({ activity: picked, month })}
           />
+        )}
+      </View>
+      <SectionList
+        // A new list draws one screenful, where the old one would redraw its whole window.
+        key={`${activity} ${listed[0]?.month}`}
+        ref={list}
+        sections={listed}
+        renderItem={({ item }) => <SessionRow session={item} />}
+        renderSectionHeader={({ section }) => <MonthHeading {...section} />}
+        stickySectionHeadersEnabled
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          laterMonth ? (
+            <Button
+              title={`Show ${dateText(laterMonth, 'monthAndYear')}`}
+              icon="chevron-up"
+              variant="text"
+              onPress={() => show({ activity, month: laterMonth })}
+            />
+          ) : null
         }
+        ListEmptyComponent={<NothingListed activity={hasSessions ? activity : null} />}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // Rows carry their own spacing: the list does not count a gap when it places them.
-  list: { gap: 0 },
-  header: { gap: spacing.md, paddingBottom: spacing.xs },
-  month: { marginTop: spacing.md },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.xs },
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

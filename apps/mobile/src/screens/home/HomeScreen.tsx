@@ -1,54 +1,58 @@
 /** Home: start a morning, and see how the mornings are going. */
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { FigureCard } from '../../components/common/FigureCard';
 import { Heading } from '../../components/common/Heading';
-import { layout } from '../../components/common/layout';
-import { Page } from '../../components/common/Page';
+import { Page, PageTitle } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
-import { FreezeNews } from '../../components/home/FreezeNews';
 import { ReadNotices } from '../../components/home/ReadNotices';
 import { SevenDayChart } from '../../components/home/SevenDayChart';
 import { StartCard } from '../../components/home/StartCard';
-import { WeekCard } from '../../components/home/WeekCard';
-import { dateText } from '../../text/wording';
+import { StreakCard } from '../../components/home/StreakCard';
+import { StreakNote } from '../../components/home/StreakNote';
+import { TodayCard } from '../../components/home/TodayCard';
+import { spacing } from '../../constants/theme';
 import { useProgress } from '../../hooks/useHome';
 import { useToday } from '../../hooks/useRecords';
-
-function ProgressCards(): ReactElement {
-  const { isEmpty, streak, bestStreak, week, chart } = useProgress();
-  return (
-    <>
-      <View style={layout.wrap}>
-        <FigureCard label="Current streak" value={streak} />
-        <FigureCard label="Best streak" value={bestStreak} />
-      </View>
-      <WeekCard {...week} />
-      <Card>
-        <Heading>Last 7 days</Heading>
-        <SevenDayChart days={chart} />
-        {isEmpty && (
-          <AppText tone="muted" centered>
-            Your first morning starts here.
-          </AppText>
-        )}
-      </Card>
-    </>
-  );
-}
+import { dateText } from '../../text/dates';
 
 export function HomeScreen(): ReactElement {
+  const { hasCompleted, hasActivities, streak, isStreakBroken, news, week, days } = useProgress();
+  const today = useToday();
+  const summary = days.find(({ day }) => day === today);
+  const isDone = summary?.state === 'complete';
   return (
     <Screen hasGradient>
-      <Page title="Your morning" subtitle={dateText(useToday(), 'long')}>
-        <StartCard />
+      <Page>
+        <PageTitle title="Your morning" subtitle={dateText(today, 'long')} />
+        {!hasCompleted && (
+          <AppText>
+            Keep your first hour screen-free. Start the timer, put the phone down, and stretch, read
+            or simply rest.
+          </AppText>
+        )}
+        {summary?.session && <TodayCard {...summary} session={summary.session} />}
+        {!isDone && <StartCard isMainAction />}
         <ReadNotices />
-        <FreezeNews />
-        <ProgressCards />
+        <StreakNote news={news} isBroken={isStreakBroken} />
+        <StreakCard streak={streak} week={week} />
+        <Card>
+          <Heading>Last 7 days</Heading>
+          {!hasCompleted && (
+            <AppText tone="muted" centered style={styles.emptyLine}>
+              Your first morning starts here.
+            </AppText>
+          )}
+          <SevenDayChart days={days} hasActivities={hasActivities} />
+        </Card>
+        {isDone && <StartCard isMainAction={false} />}
       </Page>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyLine: { paddingVertical: spacing.lg },
+});

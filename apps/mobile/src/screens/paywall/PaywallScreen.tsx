@@ -7,7 +7,7 @@ import { ActionBar } from '../../components/common/ActionBar';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
-import { Page } from '../../components/common/Page';
+import { Page, PageTitle } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { Benefits } from '../../components/paywall/Benefits';
 import { PlanPicker } from '../../components/paywall/PlanPicker';
@@ -29,11 +29,12 @@ export function PaywallScreen({
 
   return (
     <Screen>
-      <Page
-        title="Premium"
-        subtitle={status ? `Your plan: ${status}` : 'A little more for your mornings'}
-        action={<IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />}
-      >
+      <Page>
+        <PageTitle
+          title="Premium"
+          subtitle={status ? `Your plan: ${status}` : 'A little more for your mornings'}
+          action={<IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />}
+        />
         {cannotVerify && <Notice message="Can't verify purchase." />}
         <Benefits />
         {!isLifetime && <PlanPicker offerings={offerings} value={plan} onChange={setPlan} />}

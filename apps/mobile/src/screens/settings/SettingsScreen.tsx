@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Page } from '../../components/common/Page';
+import { Page, PageTitle } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { SoundPicker } from '../../components/common/SoundPicker';
 import { DataGroup } from '../../components/settings/DataGroup';
@@ -15,7 +15,8 @@ import { ThemePicker } from '../../components/settings/ThemePicker';
 export function SettingsScreen(): ReactElement {
   return (
     <Screen>
-      <Page title="Settings">
+      <Page>
+        <PageTitle title="Settings" />
         <MorningGroup />
         <SettingsGroup title="Theme">
           <ThemePicker />

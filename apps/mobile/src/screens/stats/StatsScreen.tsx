@@ -11,7 +11,7 @@ import { useIsLocked } from '../../hooks/useRecords';
 export function StatsScreen(): ReactElement {
   return (
     <Screen>
-      <Page title="Stats">{useIsLocked(STATS) ? <StatsPreview /> : <MonthStats />}</Page>
+      <Page>{useIsLocked(STATS) ? <StatsPreview /> : <MonthStats />}</Page>
     </Screen>
   );
 }

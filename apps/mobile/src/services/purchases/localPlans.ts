@@ -37,5 +37,5 @@ export function entitlementAt(record: Entitlement | null, now: number): Entitlem
   }
   return inTrial && plan
     ? entitlementAt(paidPeriod(plan, Date.parse(expiresAt)), now)
-    : NOT_PREMIUM;
+    : { ...NOT_PREMIUM, plan, expiresAt };
 }

@@ -8,6 +8,7 @@ export interface Offering {
   trialAvailable: boolean;
 }
 
+/** After a lapse, an entitlement still names the plan and when it ended. */
 export interface PurchaseService {
   getOfferings(): Promise<Offering[]>;
   purchase(planId: PlanId): Promise<Entitlement>;

@@ -11,9 +11,11 @@ export const PURCHASE_MODE_KEY = `${PREFIX}purchaseMode`;
 /** Present from the start of Delete all data to its end. */
 export const DELETING_KEY = `${PREFIX}deleting`;
 
+const STORED_NAMES: Partial<Record<keyof Records, string>> = { checkIns: 'checkIn', edits: 'edit' };
+
 /** Sessions have a key for each month. */
 export function keyOf(part: keyof Records, month?: string): string {
-  return PREFIX + (part === 'checkIns' ? 'checkIn' : part) + (month ? `:${month}` : '');
+  return PREFIX + (STORED_NAMES[part] ?? part) + (month ? `:${month}` : '');
 }
 
 /** Takes the writes for a key while that key cannot be read. */

@@ -71,6 +71,7 @@ export function recordsFrom(texts: StoredTexts): Records & { faults: ReadFault[]
   return {
     sessions: ([] as Session[]).concat(...months.map(sessionsOf)),
     checkIns: draftsOf('checkIns'),
+    edits: draftsOf('edits'),
     freezes: join(freezes, 'coveredDate'),
     awards: join(awards, 'hours'),
     settings: settings.reduce((joined, each) => ({ ...joined, ...each, bestStreak }), {}),

@@ -7,9 +7,18 @@ import type { Write } from './writeQueue';
 
 /**
  * A kill between any two leaves what the next launch can finish: a check-in is owed before its
- * session is completed, and a freeze is stored before the check date passes its day.
+ * session is completed, and a freeze is stored before the check date passes its day. An edit
+ * comes late, so that it is let go only once its session holds it.
  */
-const ORDER = ['checkIns', 'sessions', 'freezes', 'awards', 'settings', 'entitlement'] as const;
+const ORDER = [
+  'checkIns',
+  'sessions',
+  'freezes',
+  'awards',
+  'settings',
+  'entitlement',
+  'edits',
+] as const;
 
 function changedMonths(before: readonly Session[], after: readonly Session[]): Month[] {
   const removed = new Set(before);
@@ -38,7 +47,7 @@ export function writesSince(before: Records, latest: () => Records): Write[] {
     if (part === 'sessions') {
       return changedMonths(before[part], after[part]).map((month) => writeOf(latest, part, month));
     }
-    // A draft is let go last, once the session that takes its place is stored.
+    // A check-in is let go last, once the session that takes its place is stored.
     const dropsDraft = part === 'checkIns' && after[part].length < before[part].length;
     return { ...writeOf(latest, part), ...(dropsDraft && { turn: ORDER.length }) };
   });

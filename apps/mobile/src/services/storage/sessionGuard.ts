@@ -30,7 +30,7 @@ export function isInstant(value: unknown): boolean {
 
 export function isSession(value: unknown): value is Session {
   const session: { [Field in keyof Session]?: unknown } = value ?? {};
-  const { id, status, endedAt, activities } = session;
+  const { id, status, endedAt, activities, utcOffsetMinutes = 0 } = session;
   return (
     typeof id === 'string' &&
     (status === 'running'
@@ -39,6 +39,8 @@ export function isSession(value: unknown): value is Session {
     isInstant(session.startedAt) &&
     isInstant(session.updatedAt) &&
     isDay(session.localDate) &&
+    typeof utcOffsetMinutes === 'number' &&
+    Math.abs(utcOffsetMinutes) < 24 * 60 &&
     LENGTHS.has(session.plannedMinutes) &&
     SOUND_IDS.has(session.soundId) &&
     MOOD_IDS.has(session.mood) &&

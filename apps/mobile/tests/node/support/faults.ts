@@ -12,6 +12,7 @@ export const newTally = () => ({
   deletions: 0,
   purchases: 0,
   lapses: 0,
+  wrongDates: 0,
   freezes: 0,
   awards: 0,
 });

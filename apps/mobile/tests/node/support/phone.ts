@@ -5,8 +5,16 @@ import { setImmediate } from 'node:timers/promises';
 import { Speaker } from '../../support/audioDouble';
 import { Device } from '../../support/deviceDouble';
 import { Disk } from '../../support/storageDouble';
+import { setZone } from '../../support/zoneDouble';
 
-const STORES = ['checkInActions', 'lifecycle', 'purchaseStore', 'recordStore', 'sessionActions'];
+const STORES = [
+  'checkInActions',
+  'editActions',
+  'lifecycle',
+  'purchaseStore',
+  'recordStore',
+  'sessionActions',
+];
 
 // The real libraries hold no state, and loading them once keeps a relaunch fast.
 for (const name of [
@@ -26,28 +34,14 @@ for (const name of ['chime', 'fireplace', 'forest', 'ocean', 'rain']) {
 jest.doMock('expo-av', () => new Speaker().module());
 jest.doMock('expo-haptics', () => new Device().haptics());
 
-const SystemFormat = Intl.DateTimeFormat;
-const formats = new Map<string, Intl.DateTimeFormat>();
-
-function formatIn(timeZone: string, locale?: string, options?: Intl.DateTimeFormatOptions) {
-  const key = JSON.stringify([timeZone, locale, options]);
-  const format = formats.get(key) ?? new SystemFormat(locale, { ...options, timeZone });
-  formats.set(key, format);
-  return format;
-}
-
 beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
-afterEach(() => {
-  Intl.DateTimeFormat = SystemFormat;
-  jest.useRealTimers();
-});
+afterEach(() => void jest.useRealTimers());
 
 /** Lets every write finish that is going to. */
 export const settle = () => setImmediate();
 
 export class Phone {
   disk;
-  zone = 'UTC';
   /** The actions that the screens call, and the records that they show. */
   app;
   private ids = 0;
@@ -56,10 +50,7 @@ export class Phone {
   constructor(platform: string, time: string) {
     jest.setSystemTime(Date.parse(time));
     this.disk = new Disk(platform);
-    const zone = () => this.zone;
-    Intl.DateTimeFormat = function (locale?: string, options?: Intl.DateTimeFormatOptions) {
-      return formatIn(zone(), locale, options);
-    } as typeof Intl.DateTimeFormat;
+    setZone('UTC');
   }
 
   get state() {
@@ -71,7 +62,7 @@ export class Phone {
   }
 
   get today() {
-    return formatIn(this.zone, 'sv-SE').format(Date.now());
+    return new Intl.DateTimeFormat('sv-SE').format(Date.now());
   }
 
   /** Moves the wall clock, either way, without running timers. */

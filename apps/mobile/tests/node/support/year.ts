@@ -12,6 +12,7 @@ import {
 } from '@morning/rules';
 import { DAY, MINUTE } from '../../../../../testing/histories';
 import { chance, pick, seededRandom } from '../../../../../testing/random';
+import { setZone } from '../../support/zoneDouble';
 import { randomFaults, type Tally } from './faults';
 import { Ledger, logFact } from './ledger';
 import { Phone, settle } from './phone';
@@ -43,7 +44,8 @@ export class Year {
       if (this.chance(0.02)) day += this.pick([1, 2, 5]);
       const hour = this.chance(0.1) ? 16.7 : this.random(0, 3);
       this.phone.pass(Date.parse(START) + day * DAY + Math.round(hour * 60) * MINUTE - Date.now());
-      if (this.chance(0.04)) this.phone.zone = this.pick(ZONES);
+      if (this.chance(0.04)) setZone(this.pick(ZONES));
+      if (this.chance(0.04)) await this.openOnWrongDate();
       if (this.chance(0.03)) this.phone.pass(this.pick([-3, -1, 2]) * DAY);
       await this.open();
       await this.checkIn();
@@ -92,7 +94,7 @@ export class Year {
       expect({
         seed,
         today: phone.state.moment.today,
-        streak: streaksOf(phone.sessions, freezes, today).current,
+        streak: streaksOf(phone.state, phone.state.moment).current,
         best: settings.bestStreak ?? 0,
         frozen: freezes.map(({ coveredDate }) => coveredDate).sort(),
         awards: awards.map(({ hours }) => hours).sort((a, b) => a - b),
@@ -117,11 +119,19 @@ export class Year {
     return this.chance(0.25) ? this.relaunch() : this.act(this.phone.foreground());
   }
 
+  private async openOnWrongDate() {
+    const error = this.pick([-365, -40, -7, 7, 40, 365]) * DAY;
+    this.tally.wrongDates += 1;
+    this.phone.pass(error);
+    await this.open();
+    this.phone.pass(-error);
+  }
+
   private async morning() {
     const { phone } = this;
     const minutes = this.pick(SESSION_LENGTHS);
     await this.act(phone.app.startSession(minutes));
-    if (this.chance(0.05)) phone.zone = this.pick(ZONES);
+    if (this.chance(0.05)) setZone(this.pick(ZONES));
     if (this.chance(0.03)) phone.pass(-120 * MINUTE);
     if (this.chance(0.1)) {
       phone.pass(12 * MINUTE);
@@ -160,15 +170,19 @@ export class Year {
     await (this.chance(0.7) ? this.edit(session) : this.remove(session));
   }
 
-  private edit(session: Session) {
+  private async edit({ id }: Session) {
     const log = this.anyLog();
-    this.ledger.allow(`log ${session.id}`, logFact(log));
+    this.ledger.allow(`edit ${id}`, logFact(log));
+    await this.act(this.phone.app.changeEdit(id, () => log));
     this.tally.edits += 1;
-    return this.act(this.phone.app.editSession(session, log));
+    const unsaved = this.phone.state.edits.find((edit) => edit.id === id);
+    if (unsaved) this.ledger.allow(`log ${id}`, logFact(unsaved));
+    this.ledger.allow(`edit ${id}`, undefined);
+    await this.act(this.phone.app.saveEdit(id));
   }
 
   private remove(session: Session) {
-    const names = ['start', 'end', 'log'].map((part) => `${part} ${session.id}`);
+    const names = ['start', 'end', 'log', 'edit'].map((part) => `${part} ${session.id}`);
     for (const name of names) this.ledger.allow(name, undefined);
     this.tally.deletions += 1;
     return this.act(this.phone.app.deleteSession(session.id));

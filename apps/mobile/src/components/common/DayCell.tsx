@@ -1,0 +1,35 @@
+/** A day of the chart or the heatmap. One with a session opens it. */
+
+import type { DaySummary } from '@morning/rules';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useOpenSession } from '../../hooks/useSessionDetail';
+import { dateText } from '../../text/dates';
+import { activitiesText, joinParts } from '../../text/wording';
+import { Tappable } from './Tappable';
+
+interface DayCellProps {
+  testID: string;
+  summary: DaySummary;
+  /** How the day went, in words. */
+  outcome: string;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function DayCell({ summary, outcome, style, ...rest }: DayCellProps): ReactElement {
+  const open = useOpenSession();
+  const { day, activities, session } = summary;
+  const label = `${dateText(day, 'long')}: ${joinParts([outcome, activitiesText(activities)], ', ')}`;
+  const shared = { ...rest, style: [styles.cell, style] };
+  return session ? (
+    <Tappable {...shared} role="button" label={label} onPress={() => open(session)} />
+  ) : (
+    <View {...shared} accessible role="img" aria-label={label} />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven in a row share the width, however little that leaves each.
+  cell: { minWidth: 0, alignItems: 'center' },
+});

@@ -1,0 +1,122 @@
+import { DAY, MINUTE, runEnding, sessionOn, TODAY } from '../../../../testing/histories';
+import {
+  completeMorning,
+  expectNoText,
+  expectStreaks,
+  expectText,
+  goTo,
+  namesOf,
+  open,
+  relaunch,
+  setAppState,
+  skip,
+  start,
+  stored,
+  wait,
+} from '../support/phone';
+import { setZone } from '../support/zoneDouble';
+
+async function expectFreezesLeft(count: number) {
+  await goTo('Settings');
+  expectText(`Freezes left this month: ${count}`);
+  await goTo('Home');
+}
+
+test('Monday to Friday in Auckland all count in Honolulu on Thursday night', async () => {
+  const sessions = runEnding('2027-01-08', 5).map(({ localDate }) =>
+    sessionOn(localDate, { startedAt: new Date(`${localDate}T06:00+13:00`).toISOString() }),
+  );
+  setZone('Pacific/Honolulu');
+  await open({ sessions, premium: true }, '2027-01-07T21:00-10:00');
+  expectText('Thursday, 7 January');
+  expectStreaks(5, 5);
+  expectText('5 of 5');
+  expect(namesOf('day-column')).toContain('Friday, 8 January: 60 minutes');
+  await goTo('Stats');
+  expect(namesOf('heatmap-day')).toContain('Friday, 8 January: complete');
+});
+
+test('a session from 6:00 in London is still at 6:00 in Honolulu', async () => {
+  setZone('Europe/London');
+  await open({ sessions: [sessionOn('2027-06-30')] }, '2027-07-01T06:00+01:00');
+  await completeMorning();
+  setZone('Pacific/Honolulu');
+  await relaunch(DAY);
+  await goTo('History');
+  expectText('6:00 · 60 min · Calm');
+  // The other has no offset of its own.
+  expectText('20:00 · 60 min');
+});
+
+test('an hour from 6:30 in London ends at 8:30 once in Paris', async () => {
+  setZone('Europe/London');
+  await open({}, `${TODAY}T06:30Z`);
+  await start();
+  expectText('Ends at 7:30');
+  await setAppState('background');
+  skip(20 * MINUTE);
+  setZone('Europe/Paris');
+  await setAppState('active');
+  expectText('Ends at 8:30');
+});
+
+test('a clock a year back, then corrected, freezes no old gap', async () => {
+  const sessions = runEnding('2027-01-05', 360).filter((_, index) => index % 21 !== 0);
+  await open({ sessions, premium: true });
+  expectStreaks(2, 20);
+  await relaunch(-365 * DAY);
+  await relaunch(365 * DAY);
+  expectStreaks(2, 20);
+  expect(stored('freezes')).toBeNull();
+});
+
+test('a clock a week ahead, then corrected, costs no freeze, and the next real miss is frozen', async () => {
+  await open({ sessions: runEnding(TODAY, 4), premium: true });
+  await relaunch(7 * DAY);
+  await relaunch(-7 * DAY);
+  await expectFreezesLeft(2);
+  await relaunch(DAY);
+  await completeMorning();
+  await relaunch(2 * DAY);
+  expectStreaks(5, 5);
+  expectText('A freeze covered Friday, 8 January.');
+  await expectFreezesLeft(1);
+});
+
+describe('a plan that ends on 11 February, opened on the 14th', () => {
+  const openOn14th = (lastMorning: string, plan = {}, purchaseMode = 'succeed') =>
+    open(
+      {
+        sessions: runEnding(lastMorning, 3),
+        settings: { lastStreakCheckDate: lastMorning },
+        premium: { plan: 'monthly', expiresAt: '2027-02-11T09:00:00.000Z', ...plan },
+        purchaseMode,
+      },
+      '2027-02-14T06:00Z',
+    );
+
+  test('freezes no day after it', async () => {
+    await openOn14th('2027-02-11');
+    expectStreaks(0, 3);
+    expect(stored('freezes')).toBeNull();
+  });
+
+  test('still covers a day on which it ran', async () => {
+    await openOn14th('2027-02-10');
+    expect(stored('freezes')).toMatchObject([{ coveredDate: '2027-02-11' }]);
+  });
+
+  test('freezes as usual if the service is unreachable', async () => {
+    await openOn14th('2027-02-11', {}, 'unreachable');
+    expectStreaks(3, 3);
+  });
+
+  test('shows Home at once, and freezes when a slow service says that it goes on', async () => {
+    await openOn14th('2027-02-11', { inTrial: true }, 'slow');
+    expectText('Your morning');
+    expectNoText(/A new streak/);
+    expect(stored('freezes')).toBeNull();
+    await wait(3000);
+    expectStreaks(3, 3);
+  });
+});

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import { DAY, MINUTE, runEnding, sessionOn, TODAY } from '../../../../testing/histories';
+import {
+  completeMorning,
+  control,
+  expectNoText,
+  expectStreaks,
+  expectText,
+  goTo,
+  namesOf,
+  open,
+  relaunch,
+  skip,
+  start,
+  tap,
+  tick,
+} from '../support/phone';
+
+const GENTLE_LINE = 'A new streak starts with your next morning.';
+const startStyle = () => expect(control('button', 'Start'));
+
+test('Home says what the app is for until a session is completed', async () => {
+  await open({ sessions: [sessionOn('2027-01-05', { status: 'abandoned' })] });
+  expectText(/first hour screen-free/);
+  expectNoText(GENTLE_LINE);
+  await completeMorning();
+  expectNoText(/screen-free/);
+});
+
+test("today's card sums the day, opens its latest completed session, and Start steps down", async () => {
+  const at = (time: string) => `${TODAY}T${time}:00.000Z`;
+  const sessions = [
+    sessionOn(TODAY, { mood: 'focused', activities: ['walked'] }),
+    sessionOn(TODAY, { startedAt: at('08:00'), plannedMinutes: 45, mood: 'calm' }),
+    sessionOn(TODAY, { startedAt: at('10:00'), status: 'abandoned', activities: ['read'] }),
+  ];
+  await open({ sessions }, at('12:00'));
+  startStyle().not.toHaveStyle({ backgroundColor: '#5548CC' });
+  await tap('Today is done, 105 min · Calm, Read, Walked');
+  expectText('8:00 · 45 minutes');
+});
+
+test('after only an early end the card invites activities, and Start stays the main action', async () => {
+  const dotRows = () => screen.queryAllByText('Meditated', { includeHiddenElements: true });
+  await open();
+  await start();
+  skip(12 * MINUTE);
+  await tap('End early');
+  await tap('End session');
+  startStyle().toHaveStyle({ backgroundColor: '#5548CC' });
+  expect(dotRows()).toHaveLength(0);
+  await tap('Ended early · 12 of 60 min, Add activities');
+  await tap('Add activities');
+  await tick('Read');
+  await tap('Save');
+  await relaunch();
+  expect(dotRows()).toHaveLength(1);
+});
+
+test('each day of the chart names its minutes and activities, and opens its session', async () => {
+  await open({
+    sessions: [sessionOn('2027-01-04', { activities: ['stretched', 'read'], note: 'Tea' })],
+  });
+  expect(namesOf('day-column').slice(-3)).toEqual([
+    'Monday, 4 January: 60 minutes, Stretched, Read',
+    'Tuesday, 5 January: 0 minutes',
+    'Wednesday, 6 January: 0 minutes',
+  ]);
+  expect(screen.queryByRole('button', { name: /^Tuesday/ })).toBeNull();
+  await tap(/^Monday, 4 January/);
+  expectText('Tea');
+});
+
+test('a frozen day is marked on chart and heatmap, and told of for one day', async () => {
+  await open({ sessions: runEnding(TODAY, 4), premium: true });
+  await relaunch(2 * DAY);
+  await completeMorning();
+  expectText('A freeze covered Thursday, 7 January.');
+  await relaunch(DAY);
+  expectNoText(/freeze/);
+  expect(namesOf('day-column')).toContain('Thursday, 7 January: frozen');
+  await goTo('Stats');
+  expect(namesOf('heatmap-day')).toContain('Thursday, 7 January: frozen');
+});
+
+test('freezes that could not save the streak say which day had none left', async () => {
+  await open({ sessions: runEnding('2027-01-30', 4), premium: true }, '2027-01-30T08:00Z');
+  await relaunch(6 * DAY);
+  expectStreaks(0, 4);
+  expectText(
+    'Freezes covered Sunday 31 January, Monday 1 February and Tuesday 2 February. ' +
+      'There was no freeze left for Wednesday 3 February.',
+  );
+});
+
+test('a broken streak gets one gentle line until the next completed morning', async () => {
+  await open({ sessions: runEnding('2027-01-05', 3) });
+  expectNoText(GENTLE_LINE);
+  await relaunch(9 * DAY);
+  expectText(GENTLE_LINE);
+  await completeMorning();
+  expectNoText(GENTLE_LINE);
+});

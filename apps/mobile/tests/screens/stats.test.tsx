@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { runEnding, sessionOn, TODAY } from '../../../../testing/histories';
+import {
+  choose,
+  control,
+  deleteRow,
+  expectNoText,
+  expectText,
+  goTo,
+  namesOf,
+  open,
+  tap,
+} from '../support/phone';
+
+test("one activity's story counts, compares, and links to that month of History", async () => {
+  const sessions = [
+    ...runEnding('2026-12-05', 8, { activities: ['walked'], mood: 'energized' }),
+    ...runEnding('2026-12-07', 2, { activities: ['walked'], mood: 'calm' }),
+    ...runEnding('2026-12-09', 2, { mood: 'energized' }),
+    ...runEnding('2026-12-16', 7, { mood: 'focused' }),
+    sessionOn(TODAY, { activities: ['walked'], mood: 'calm' }),
+  ];
+  await open({ sessions, premium: true });
+  await goTo('Stats');
+  await choose('Walked');
+  expectText('1 of 1 session · 7 in December');
+  expectNoText(/^With Walked/);
+  await tap('Previous month');
+  expectText('7 of 16 sessions · 3 in November');
+  expectText('With Walked: Energized 5 of 7 times. Without it: 2 of 9.');
+  expect(screen.getByLabelText('Calm: 2 of 7')).toBeOnTheScreen();
+  for (const other of ['All', 'Read']) {
+    await tap('See Walked in History');
+    expect(control('radio', 'Walked')).toBeChecked();
+    expect(namesOf('session-row')[0]).toMatch(/^Monday, 7 December/);
+    await choose(other);
+    await goTo('Stats');
+  }
+  await goTo('History');
+  expect(control('radio', 'Read')).toBeChecked();
+});
+
+test('days are named, mark today, and open their session; the two counts are told apart', async () => {
+  const sessions = [
+    sessionOn('2027-01-04', { plannedMinutes: 90, activities: ['read'] }),
+    sessionOn('2027-01-05', { status: 'abandoned', note: 'The door bell' }),
+  ];
+  await open({ sessions, premium: true });
+  await goTo('Stats');
+  expect(namesOf('heatmap-day').slice(3, 7)).toEqual([
+    'Monday, 4 January: complete, Read',
+    'Tuesday, 5 January: ended early',
+    'Wednesday, 6 January: no session, today',
+    'Thursday, 7 January: to come',
+  ]);
+  for (const label of ['Completed: 1', 'Hours: 1½', 'Completion rate: 50%', 'Read: 1 of 2']) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+  expectText('In 2 sessions: 1 completed, 1 ended early');
+  await tap(/^Tuesday, 5 January/);
+  expectText('The door bell');
+});
+
+test("months run from the first session's to this one", async () => {
+  await open({ sessions: [sessionOn('2026-12-05'), sessionOn('2027-03-01')], premium: true });
+  await goTo('Stats');
+  expect(control('button', 'Next month')).toBeDisabled();
+  await tap('Previous month');
+  expectText('December 2026');
+  expect(control('button', 'Previous month')).toBeDisabled();
+  await deleteRow(1);
+  await goTo('Stats');
+  expectText('January 2027');
+});

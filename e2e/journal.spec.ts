@@ -1,0 +1,95 @@
+/** Reading the log back: scrolling History, long notes, and weeks of varied mornings. */
+
+import { ACTIVITIES, MOODS, SESSION_LENGTHS } from '@morning/rules';
+import { DAY, MINUTE, runEnding, TODAY, variedHistory } from '../testing/histories';
+import { chance, pick, seededRandom } from '../testing/random';
+import { expect, test } from './support/app';
+
+test('History keeps its filter and month in view, and its place after an edit', async ({ app }) => {
+  await app.open({ sessions: runEnding('2027-01-05', 60, { activities: ['read'] }) });
+  await app.goTo('History');
+  await app.radio('Read').tap();
+  const row = app.button(/^Sunday, 13 December 2026/);
+  await row.scrollIntoViewIfNeeded();
+  await expect(app.radio('Read')).toBeInViewport();
+  await expect(app.text('31 sessions')).toBeInViewport();
+  const place = await row.boundingBox();
+
+  await row.tap();
+  await app.button('Edit').tap();
+  await app.radio('Focused').tap();
+  await app.button('Save').tap();
+  await app.button('Back').tap();
+
+  await expect(row).toContainText('Focused');
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+  await app.goTo('History');
+  await expect(app.button(/^Tuesday, 5 January/)).toBeInViewport();
+  await expect(app.radio('Read')).toBeChecked();
+});
+
+test('the first month of ten years is two taps away', async ({ app }) => {
+  await app.open({ sessions: variedHistory('2027-01-05', 3650, 5) });
+  await app.goTo('History');
+  await app.button('Go to month').tap();
+  await app.button(/^January 2017/).tap();
+  await expect(app.rows.first()).toHaveAccessibleName(/31 January 2017/);
+});
+
+test('the note box grows with its text', async ({ app }) => {
+  await app.open({ sessions: runEnding(TODAY, 1) }, `${TODAY}T08:00Z`);
+  await app.button(/^Today is done/).tap();
+  await app.button('Edit').tap();
+  await app.note.fill('Tea\n'.repeat(40));
+  expect(await app.note.evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
+});
+
+for (const premium of [false, true]) {
+  test(`three varied weeks add up for a ${premium ? 'premium' : 'free'} user`, async ({
+    app,
+    page,
+  }, { outputDir }) => {
+    test.slow();
+    const random = seededRandom(21_001);
+    const [missed, endedEarly] = [9, 17];
+    const dayOne = Date.parse('2027-01-04T06:00Z');
+    const walks: number[] = [];
+    await app.open({ premium }, new Date(dayOne).toISOString());
+    for (let day = 0; day < 21; day += 1) {
+      if (day === missed) continue;
+      await app.relaunch(
+        dayOne +
+          day * DAY +
+          pick(random, [5, 20, 45]) * MINUTE -
+          (await page.evaluate(() => Date.now())),
+      );
+      await app.start(pick(random, SESSION_LENGTHS));
+      if (day === endedEarly) {
+        await app.button('End early').tap();
+        await app.button('End session').tap();
+        continue;
+      }
+      await app.runOut();
+      await app.radio(pick(random, MOODS).label).tap();
+      for (const { label } of ACTIVITIES.filter(() => chance(random, 0.45))) {
+        await app.checkbox(label).tap();
+        if (label === 'Walked') walks.push(day);
+      }
+      await app.button('Save').tap();
+    }
+
+    await app.expectStreaks(premium ? 19 : 3, premium ? 19 : 9);
+    const walked = (testId: string) => page.getByTestId(testId).and(page.getByLabel('Walked'));
+    await expect(walked('day-column')).toHaveCount(walks.filter((day) => day >= 14).length);
+    await page.clock.fastForward(10_000);
+    await page.screenshot({ path: `${outputDir}/home.png` });
+    await app.goTo('History');
+    await app.radio('Walked').tap();
+    await expect(app.rows).toHaveCount(walks.length);
+    await page.screenshot({ path: `${outputDir}/history.png` });
+    await app.goTo('Stats');
+    if (premium) await app.radio('Walked').tap();
+    await expect(walked('heatmap-day')).toHaveCount(premium ? walks.length : 0);
+    await page.screenshot({ path: `${outputDir}/stats.png` });
+  });
+}
