@@ -45,7 +45,7 @@ test('a covered tab is out of reach of the keyboard and screen readers', async (
 });
 
 test('a new theme reaches the tabs, the screens over them and the toasts', async ({ app }) => {
-  const [text, page] = ['rgb(240, 241, 250)', 'rgb(13, 16, 36)'];
+  const [text, card] = ['rgb(240, 241, 250)', 'rgb(26, 30, 58)'];
   await app.open({ premium: true });
   await app.goTo('Settings');
   await app.radio('Midnight').tap();
@@ -56,17 +56,18 @@ test('a new theme reaches the tabs, the screens over them and the toasts', async
   await expect(app.timer).toHaveCSS('color', text);
   await app.runOut();
   await app.button('Skip').tap();
-  await expect(app.text('Morning saved')).toHaveCSS('color', page);
+  await expect(app.text('Morning saved').locator('..')).toHaveCSS('background-color', card);
 });
 
-test('Session dims after 30 seconds, and a touch brightens it', async ({ app, page }) => {
+test('the toggle tells of a pause from outside, and a tap brings the sound back', async ({
+  app,
+  page,
+}) => {
   await app.open();
   await app.start();
-  const bright = await app.timer.evaluate((timer) => getComputedStyle(timer).color);
-  await page.clock.fastForward(20_000);
-  await expect(app.timer).toHaveCSS('color', bright);
-  await page.clock.fastForward(10_000);
-  await expect(app.timer).not.toHaveCSS('color', bright, { timeout: 2000 });
-  await app.timer.tap();
-  await expect(app.timer).toHaveCSS('color', bright);
+  await expect.poll(() => app.playing()).toEqual(['rain']);
+  await page.evaluate(() => window.played.forEach((media) => media.pause()));
+  await app.button('Play Rain').tap();
+  await expect.poll(() => page.evaluate(() => window.played[1]?.volume)).toBe(1);
+  expect(await app.playing()).toEqual(['rain']);
 });

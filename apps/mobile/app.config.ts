@@ -5,6 +5,8 @@ import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'app.morningroutinetimer';
 const DAWN = '#E4DEFF';
+// The splash cannot know the app's theme, and only a dark one is safe in a dark room.
+const NIGHT = '#0D1024';
 const DATABASE_SIZE_KEY = 'AsyncStorage_db_size_in_MB';
 
 // A development build needs the network to reach Metro.
@@ -34,6 +36,9 @@ const config: ExpoConfig = {
   version: '1.0.0',
   orientation: 'portrait',
   icon: './assets/images/icon.png',
+  backgroundColor: NIGHT,
+  // Otherwise Android lays a pale strip under its buttons, whatever the theme.
+  androidNavigationBar: { enforceContrast: false },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
@@ -50,7 +55,7 @@ const config: ExpoConfig = {
     ['expo-av', { microphonePermission: false }],
     [
       'expo-splash-screen',
-      { image: './assets/images/mark.png', imageWidth: 240, backgroundColor: DAWN },
+      { image: './assets/images/mark.png', imageWidth: 240, backgroundColor: NIGHT },
     ],
   ],
 };

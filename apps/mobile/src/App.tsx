@@ -13,11 +13,13 @@ import { RootNavigator } from './navigation/RootNavigator';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App(): ReactElement {
+export function App(): ReactElement | null {
   const { phase, retry } = useLaunch();
   useEffect(() => {
     if (phase !== 'loading') SplashScreen.hide();
   }, [phase]);
+  // The theme is not known yet, and the default one would flash in a dark room.
+  if (phase === 'loading') return null;
 
   return (
     <GestureHandlerRootView>

@@ -19,12 +19,12 @@ export const ACTIVITIES = [
 ] as const;
 
 export const THEMES = [
-  { id: 'lavender-dawn', label: 'Lavender Dawn', isDark: false, premium: false },
-  { id: 'morning-sand', label: 'Morning Sand', isDark: false, premium: false },
-  { id: 'sage-mist', label: 'Sage Mist', isDark: false, premium: false },
-  { id: 'midnight', label: 'Midnight', isDark: true, premium: true },
-  { id: 'rose-quartz', label: 'Rose Quartz', isDark: true, premium: true },
-  { id: 'deep-ocean', label: 'Deep Ocean', isDark: true, premium: true },
+  { id: 'lavender-dawn', label: 'Lavender Dawn', premium: false },
+  { id: 'morning-sand', label: 'Morning Sand', premium: false },
+  { id: 'sage-mist', label: 'Sage Mist', premium: false },
+  { id: 'midnight', label: 'Midnight', premium: true },
+  { id: 'rose-quartz', label: 'Rose Quartz', premium: true },
+  { id: 'deep-ocean', label: 'Deep Ocean', premium: true },
 ] as const;
 
 export const SOUNDS = [

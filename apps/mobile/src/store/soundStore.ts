@@ -1,9 +1,10 @@
 /** The ambient sound, which follows the running session. */
 
+import { deadlineOf } from '@morning/rules';
 import { create } from 'zustand';
-import { startLoop, type Loop } from '../services/audio/player';
-import { selectRunning, selectSettings, type RecordState } from './recordStore';
+import { Loop } from '../services/audio/loop';
 import { checkDeadline } from './clockActions';
+import { selectRunning, selectSettings, type RecordState } from './recordStore';
 import { changeSettings } from './settingsActions';
 
 /** Whether something other than the user has stopped the sound. */
@@ -14,6 +15,7 @@ let playing: { sessionId: string; loop: Loop } | null = null;
 export function stopSound(): void {
   playing?.loop.stop();
   playing = null;
+  useIsSoundHalted.setState(false);
 }
 
 /** Runs inside the store's own update, so the sound stops at zero without a timer or a render. */
@@ -23,8 +25,9 @@ export function followSession(state: RecordState): void {
   stopSound();
   if (!session?.soundId) return;
   const { mutedSessionId, followSilentSwitch } = selectSettings(state);
-  const loop = startLoop({
+  const loop = new Loop({
     soundId: session.soundId,
+    endsAt: deadlineOf(session),
     isMuted: mutedSessionId === session.id,
     followSilentSwitch,
     onPulse: checkDeadline,
@@ -35,8 +38,11 @@ export function followSession(state: RecordState): void {
 
 export function setSoundMuted(isMuted: boolean): void {
   if (!playing) return;
-  playing.loop.setMuted(isMuted);
-  changeSettings({ mutedSessionId: isMuted ? playing.sessionId : null });
+  const { sessionId, loop } = playing;
+  // With a halted loop out of the way, the change below starts a new one.
+  if (useIsSoundHalted.getState() && !isMuted) stopSound();
+  else loop.setMuted(isMuted);
+  changeSettings({ mutedSessionId: isMuted ? sessionId : null });
 }
 
 export function pollSound(): void {

@@ -15,6 +15,7 @@ import {
   start,
   tap,
   type,
+  wait,
 } from '../support/phone';
 
 test('1. Fresh install', async () => {
@@ -45,6 +46,7 @@ test('3. Session ended early', async () => {
   expect(phone.speaker.audible).toEqual(['rain']);
   await tap('End early');
   await tap('End session');
+  await wait(450);
   expect(phone.speaker.audible).toEqual([]);
   expectStreaks(2, 2);
   await goTo('History');

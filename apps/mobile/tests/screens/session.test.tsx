@@ -105,6 +105,19 @@ test('a session dated after today is listed, and counts when its day comes', asy
   expectStreaks(2, 2);
 });
 
+test('End early says how much is left, and fills the button that keeps going', async () => {
+  await open();
+  await start();
+  skip(17 * MINUTE + 50_000);
+  await tap('End early');
+  expectText(/^42 minutes are left/);
+  expect(control('button', 'Keep going')).toHaveStyle({ backgroundColor: '#5548CC' });
+  expect(screen.getByText('End session')).toHaveStyle({ color: '#B42318' });
+  skip(41 * MINUTE);
+  await wait(1000);
+  expectText(/^1 minute is left/);
+});
+
 test('End early confirmed after zero completes the session', async () => {
   await open();
   await start();
@@ -142,7 +155,7 @@ if (Platform.OS === 'android') {
     await start();
     await relaunch(MINUTE);
     await pressBack();
-    expectText('End this session?');
+    expectText('End early?');
     await relaunch(60 * MINUTE);
     await pressBack();
     expectText('60 screen-free minutes');

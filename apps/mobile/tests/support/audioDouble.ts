@@ -1,4 +1,4 @@
-/** expo-av as its native code behaves: what iOS rejects, and pulses that need no timer. */
+/** expo-av as its native code behaves: what iOS rejects, pulses that need no timer, and unplugging. */
 
 const DUCK_OTHERS = 2;
 
@@ -7,8 +7,15 @@ export class Speaker {
   mode: Record<string, unknown> = {};
   loadMs = 0;
 
+  constructor(private platform = 'android') {}
+
+  /** What is playing unmuted, however far its fade has come. */
   get audible() {
     return this.sounds.filter((sound) => sound.isPlaying && !sound.isMuted).map(({ name }) => name);
+  }
+
+  get volume() {
+    return this.sounds.find((sound) => sound.isPlaying)?.volume ?? 0;
   }
 
   /** The status updates that keep coming while Android has frozen JavaScript timers. */
@@ -24,11 +31,17 @@ export class Speaker {
     }
   }
 
+  /** A call, or unplugged headphones: the sound pauses, but `shouldPlay` stays set. */
   interrupt() {
     for (const sound of this.sounds) {
       sound.isPlaying = false;
       sound.report();
     }
+  }
+
+  onForeground() {
+    if (this.platform === 'ios')
+      for (const sound of this.sounds) sound.isPlaying = sound.shouldPlay;
   }
 
   module() {
@@ -58,8 +71,11 @@ export class Speaker {
 
 class Sound {
   isLoaded = false;
+  shouldPlay = false;
   isPlaying = false;
   isMuted = false;
+  volume = 1;
+  private loadedAt = Date.now();
   private listener = (_status: object) => {};
 
   constructor(
@@ -68,10 +84,12 @@ class Sound {
   ) {}
 
   report(extra = {}) {
+    const { isLoaded, isPlaying, shouldPlay } = this;
     this.listener({
-      isLoaded: this.isLoaded,
-      isPlaying: this.isPlaying,
-      positionMillis: 5000,
+      isLoaded,
+      isPlaying,
+      shouldPlay,
+      positionMillis: Date.now() - this.loadedAt,
       ...extra,
     });
   }
@@ -81,19 +99,27 @@ class Sound {
   }
 
   async getStatusAsync() {
+    if (!this.isLoaded) throw new Error('The sound is not loaded');
+    await Promise.resolve();
     this.report();
   }
 
-  async setIsMutedAsync(isMuted: boolean) {
-    this.isMuted = isMuted;
+  /** Any change makes a paused sound play again if `shouldPlay` is still set. */
+  async setStatusAsync(status: object) {
+    if (this.isLoaded) Object.assign(this, status);
+    this.isPlaying = this.shouldPlay;
+    await this.getStatusAsync();
   }
 
-  async playAsync() {
-    if (!this.isLoaded) throw new Error('The sound is not loaded');
-    this.isPlaying = true;
+  setIsMutedAsync(isMuted: boolean) {
+    return this.setStatusAsync({ isMuted });
+  }
+
+  playAsync() {
+    return this.setStatusAsync({ shouldPlay: true });
   }
 
   async unloadAsync() {
-    this.isLoaded = this.isPlaying = false;
+    this.isLoaded = this.isPlaying = this.shouldPlay = false;
   }
 }

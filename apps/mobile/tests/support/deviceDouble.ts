@@ -1,8 +1,10 @@
-/** Haptics and keep-awake, either of which a phone may refuse. */
+/** Haptics, keep-awake and the system's colours, any of which a phone may refuse. */
 
 export class Device {
   felt: string[] = [];
   isKeptAwake = false;
+  navigationButtons?: string;
+  windowColour?: string;
   refuses = false;
 
   private async call(effect: () => void) {
@@ -17,6 +19,13 @@ export class Device {
       notificationAsync: feel,
       ImpactFeedbackStyle: { Light: 'light' },
       NotificationFeedbackType: { Success: 'success' },
+    };
+  }
+
+  systemColours() {
+    return {
+      setButtonStyleAsync: (style: string) => this.call(() => (this.navigationButtons = style)),
+      setBackgroundColorAsync: (colour: string) => this.call(() => (this.windowColour = colour)),
     };
   }
 

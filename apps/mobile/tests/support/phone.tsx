@@ -21,6 +21,7 @@ export function skip(ms: number) {
 
 export async function setAppState(state: AppStateStatus) {
   AppState.currentState = state;
+  if (state === 'active') phone.speaker.onForeground();
   act(() => [...stateListeners].forEach((listener) => listener(state)));
   await wait();
 }
@@ -31,13 +32,15 @@ async function launch() {
     if (type === 'change') stateListeners.add(listener);
     return { remove: () => stateListeners.delete(listener) };
   });
-  phone.speaker = new Speaker();
+  phone.speaker = new Speaker(Platform.OS);
   const storage = phone.disk.connect();
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
   jest.doMock('expo-av', () => phone.speaker.module());
   phone.device = new Device();
   jest.doMock('expo-haptics', () => phone.device.haptics());
   jest.doMock('expo-keep-awake', () => phone.device.keepAwake());
+  jest.doMock('expo-navigation-bar', () => phone.device.systemColours());
+  jest.doMock('expo-system-ui', () => phone.device.systemColours());
   let App;
   jest.isolateModules(() => ({ App } = jest.requireActual('../../src/App')));
   render(<App />);

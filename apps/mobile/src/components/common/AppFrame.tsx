@@ -1,27 +1,29 @@
-/** The theme, the status bar, and the phone-width column that the app stands in. */
+/** The theme, the system's bars, and the phone-width column that the app stands in. */
 
-import { entryOf, THEMES } from '@morning/rules';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLUMN_WIDTH, PALETTES } from '../../constants/theme';
-import { useSetting } from '../../hooks/useRecords';
+import { COLUMN_WIDTH } from '../../constants/theme';
+import { usePaletteInForce } from '../../hooks/useLight';
+import { useSystemColours } from '../../hooks/useSystemColours';
 import { ThemeContext } from '../../hooks/useTheme';
+import { Veil } from './Veil';
 
 interface AppFrameProps {
   children: ReactNode;
 }
 
 export function AppFrame({ children }: AppFrameProps): ReactElement {
-  const themeId = useSetting('themeId');
-  const palette = PALETTES[themeId];
+  const palette = usePaletteInForce();
+  useSystemColours(palette);
   return (
     <ThemeContext value={palette}>
-      <StatusBar style={entryOf(THEMES, themeId).isDark ? 'light' : 'dark'} />
+      <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
       <View style={[styles.window, { backgroundColor: palette.border }]}>
         <View role="main" style={[styles.column, { backgroundColor: palette.page }]}>
           {children}
         </View>
+        <Veil />
       </View>
     </ThemeContext>
   );

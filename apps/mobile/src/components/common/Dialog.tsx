@@ -10,6 +10,7 @@ import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { TouchArea } from './GuardedPressable';
 import { Heading } from './Heading';
+import { Veil } from './Veil';
 
 interface DialogProps {
   title: string;
@@ -53,6 +54,7 @@ export function Dialog(props: DialogProps): ReactElement {
         </Card>
         {/* After the card, so that the first focus falls inside the card. */}
         <TouchArea onPress={cancel.onPress} style={StyleSheet.absoluteFill} />
+        <Veil />
       </View>
     </Modal>
   );

@@ -13,14 +13,14 @@ const ABOVE_TAB_BAR = 88;
 
 export function ToastHost(): ReactElement {
   const messages = useToasts();
-  const backgroundColor = useTheme().text;
+  const { card, accent } = useTheme();
   const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
   useAnnouncement(messages.join('. '));
   return (
     <View role="status" style={[styles.host, { bottom }]}>
       {messages.map((message) => (
-        <View key={message} style={[styles.toast, { backgroundColor }]}>
-          <AppText variant="label" tone="page" centered>
+        <View key={message} style={[styles.toast, { backgroundColor: card, borderColor: accent }]}>
+          <AppText variant="label" centered>
             {message}
           </AppText>
         </View>
@@ -37,5 +37,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'none',
   },
-  toast: { borderRadius: radius.lg, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  toast: {
+    borderWidth: 1,
+    borderRadius: radius.lg,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
 });

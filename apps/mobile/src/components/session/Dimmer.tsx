@@ -1,33 +1,33 @@
-/** Darkens what it holds after a while without a touch. Touches pass through, and brighten it. */
+/** Darkens the app after a while without a touch. Touches pass through, and brighten it. */
 
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { DIMMED_PALETTE } from '../../constants/theme';
-import { useIdle } from '../../hooks/useIdle';
-import { ThemeContext, useTheme } from '../../hooks/useTheme';
+import { useDimming } from '../../hooks/useLight';
+import { onTouchDown } from '../../hooks/useTapGuard';
 import { layout } from '../common/layout';
-
-const DIM_AFTER_MS = 30_000;
 
 interface DimmerProps {
   children: ReactNode;
 }
 
+function keepFromDimmer(event: { stopPropagation(): void }): void {
+  event.stopPropagation();
+}
+
 export function Dimmer({ children }: DimmerProps): ReactElement {
-  const theme = useTheme();
-  const { isIdle, wake } = useIdle(DIM_AFTER_MS);
+  const wake = useDimming();
   return (
-    <View
-      style={layout.fill}
-      onFocus={wake}
-      onStartShouldSetResponderCapture={() => {
-        wake();
-        return false;
-      }}
-    >
-      {isIdle && <StatusBar style="light" />}
-      <ThemeContext value={isIdle ? DIMMED_PALETTE : theme}>{children}</ThemeContext>
+    <View style={layout.fill} onFocus={wake} {...onTouchDown(wake)}>
+      {children}
+    </View>
+  );
+}
+
+/** For a control that works in the dark. */
+export function StaysDim({ children }: DimmerProps): ReactElement {
+  return (
+    <View onFocus={keepFromDimmer} {...onTouchDown(keepFromDimmer)}>
+      {children}
     </View>
   );
 }

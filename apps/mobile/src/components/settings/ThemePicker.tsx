@@ -12,15 +12,14 @@ import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 
 interface SwatchProps {
-  isDark: boolean;
   isChosen: boolean;
   isLocked: boolean;
 }
 
 /** Drawn in the theme that it stands for. */
-function Swatch({ isDark, isChosen, isLocked }: SwatchProps): ReactElement {
-  const { gradient, accent, border } = useTheme();
-  const backgroundColor = gradient[isDark ? 2 : 0];
+function Swatch({ isChosen, isLocked }: SwatchProps): ReactElement {
+  const { scheme, gradient, accent, border } = useTheme();
+  const backgroundColor = gradient[scheme === 'dark' ? 2 : 0];
   return (
     <View style={[styles.swatch, { backgroundColor, borderColor: isChosen ? accent : border }]}>
       {(isChosen || isLocked) && <Icon name={isLocked ? 'lock' : 'check'} />}
@@ -48,7 +47,7 @@ export function ThemePicker(): ReactElement {
             style={styles.option}
           >
             <ThemeContext value={PALETTES[theme.id]}>
-              <Swatch isDark={theme.isDark} isChosen={isChosen} isLocked={isLocked} />
+              <Swatch isChosen={isChosen} isLocked={isLocked} />
             </ThemeContext>
             <AppText variant={isChosen ? 'tinyStrong' : 'tiny'} centered>
               {theme.label}

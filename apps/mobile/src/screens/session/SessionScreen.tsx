@@ -5,10 +5,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { Dialog } from '../../components/common/Dialog';
 import { Screen } from '../../components/common/Screen';
 import { Countdown } from '../../components/session/Countdown';
-import { Dimmer } from '../../components/session/Dimmer';
+import { Dimmer, StaysDim } from '../../components/session/Dimmer';
+import { EndEarlyDialog } from '../../components/session/EndEarlyDialog';
 import { SoundToggle } from '../../components/session/SoundToggle';
 import { spacing } from '../../constants/theme';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -35,17 +35,14 @@ export function SessionScreen(): ReactElement | null {
                 : 'Put the phone down. The timer runs on by itself.'}
             </AppText>
           </View>
-          <SoundToggle session={session} />
+          <StaysDim>
+            <SoundToggle session={session} />
+          </StaysDim>
           <Button title="End early" variant="quiet" onPress={ask} />
         </ScrollView>
       </Screen>
       {isAsking && (
-        <Dialog
-          title="End this session?"
-          message="It stays in your history, but won't count towards your streak."
-          destroy={{ title: 'End session', onPress: endEarly }}
-          cancel={{ title: 'Keep going', onPress: () => setIsAsking(false) }}
-        />
+        <EndEarlyDialog session={session} onEnd={endEarly} onCancel={() => setIsAsking(false)} />
       )}
     </Dimmer>
   );
