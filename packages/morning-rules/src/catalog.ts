@@ -36,9 +36,9 @@ export const SOUNDS = [
 ] as const;
 
 export const PLANS = [
-  { id: 'monthly', label: 'Monthly' },
-  { id: 'annual', label: 'Annual' },
-  { id: 'lifetime', label: 'Lifetime' },
+  { id: 'monthly', label: 'Monthly', months: 1 },
+  { id: 'annual', label: 'Annual', months: 12 },
+  { id: 'lifetime', label: 'Lifetime', months: null },
 ] as const;
 
 export type SessionLength = (typeof SESSION_LENGTHS)[number];

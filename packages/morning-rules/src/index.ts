@@ -10,6 +10,7 @@ export * from './history';
 export * from './insights';
 export * from './milestones';
 export * from './monthFigures';
+export * from './plans';
 export * from './premium';
 export type * from './records.types';
 export * from './sessionLog';

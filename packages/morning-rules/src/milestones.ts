@@ -21,6 +21,14 @@ export function awardsDue(
   return due;
 }
 
+/** The session that earned an award, while it exists. */
+export function sessionBehind(
+  award: MilestoneAward,
+  history: readonly Session[],
+): Session | undefined {
+  return history.findLast(({ endedAt }) => endedAt === award.reachedAt);
+}
+
 export function awardsReachedBy(
   session: Session,
   awards: readonly MilestoneAward[],

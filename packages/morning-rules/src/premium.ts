@@ -4,8 +4,6 @@ import type { CachedEntitlement } from './records.types';
 
 const TRUST_MS = 7 * 86_400_000;
 
-export const TRIAL_DAYS = 7;
-
 export interface Gated {
   premium: boolean;
 }
@@ -19,5 +17,5 @@ export function isLocked(feature: Gated, entitlement: CachedEntitlement | null):
 }
 
 export function isUnverified(entitlement: CachedEntitlement | null, now: number): boolean {
-  return entitlement !== null && now - Date.parse(entitlement.checkedAt) > TRUST_MS;
+  return entitlement?.premium === true && now - Date.parse(entitlement.checkedAt) > TRUST_MS;
 }

@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { DAY } from '../../../testing/histories';
 import {
+  afterBuying,
   isLocked,
   isUnverified,
   settingsInForce,
@@ -13,7 +14,7 @@ import {
 const PREMIUM: CachedEntitlement = {
   premium: true,
   plan: 'monthly',
-  expiresAt: '2020-02-01T06:00:00.000Z',
+  expiresAt: '2020-02-01T12:00:00.000Z',
   inTrial: false,
   checkedAt: '2020-01-01T06:00:00.000Z',
 };
@@ -55,6 +56,39 @@ test('locked choices hold with premium and fall back on a lapse', () => {
 test('free choices stay on a lapse', () => {
   const chosen = { themeId: 'sage-mist', soundId: null } as const;
   expect(settingsInForce(chosen, LAPSED)).toMatchObject(chosen);
+});
+
+test.each([
+  ['renewing early keeps the days left', PREMIUM, 'monthly', '2020-01-20', '2020-03-01'],
+  ['after a lapse the period starts anew', PREMIUM, 'monthly', '2020-06-10', '2020-07-10'],
+  [
+    'the period that followed a trial counts',
+    { ...PREMIUM, inTrial: true },
+    'annual',
+    '2020-02-10',
+    '2021-03-01',
+  ],
+  [
+    'Lifetime ends a trial for good',
+    { ...PREMIUM, inTrial: true },
+    'lifetime',
+    '2020-01-28',
+    undefined,
+  ],
+  [
+    'nothing takes Lifetime away',
+    { ...PREMIUM, plan: 'lifetime', expiresAt: null },
+    'monthly',
+    '2020-01-28',
+    undefined,
+  ],
+] as const)('%s', (_, held, plan, day, lastDay) => {
+  const bought = afterBuying(plan, held, Date.parse(`${day}T12:00Z`));
+  expect([bought.premium, bought.inTrial, bought.expiresAt?.slice(0, 10)]).toEqual([
+    true,
+    false,
+    lastDay,
+  ]);
 });
 
 test('the cache is trusted for seven days, and premium stays as last known after that', () => {

@@ -1,61 +1,68 @@
-/** The Paywall's prices, and buying or restoring from it. */
+/** The Paywall's prices and plans, and buying from it. */
 
-import type { PlanId } from '@morning/rules';
+import { isUnverified, type PlanId } from '@morning/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { WantedChoice } from '../constants/routes.types';
+import { now } from '../services/clock/clock';
 import { purchaseService } from '../services/purchases/purchaseService';
 import type { Offering } from '../services/purchases/purchases.types';
-import { buyPlan, usePurchaseStore } from '../store/purchaseStore';
+import { refreshEntitlement, transact, usePurchaseStore } from '../store/purchaseStore';
+import { useRecordStore } from '../store/recordStore';
 import { changeSettings } from '../store/settingsActions';
 import { showToasts } from '../store/toastStore';
+import { purchaseEffectText } from '../text/plans';
 
-export type { Offering };
-
-interface Paywall {
+export interface PlanChoice {
   offerings: Offering[];
+  plan: PlanId;
+  choosePlan: (plan: PlanId) => void;
+  heldPlan: PlanId | null;
   isBuying: boolean;
-  buy: (planId: PlanId) => void;
-  /** Applies what the Paywall was opened for, and returns to the screen that opened it. */
-  finish: () => void;
+}
+
+interface Paywall extends PlanChoice {
+  /** What Buy will do to the plan that is held. */
+  effect: string | null;
+  cannotVerify: boolean;
+  buy: () => void;
 }
 
 export function usePaywall(wanted: WantedChoice | undefined): Paywall {
   const navigation = useNavigation();
+  const held = useRecordStore(({ entitlement }) => (entitlement?.premium ? entitlement : null));
+  const buying = usePurchaseStore(({ busyWith }) => (busyWith === 'restore' ? null : busyWith));
   const [offerings, setOfferings] = useState<Offering[]>([]);
+  const [plan, choosePlan] = useState(buying ?? held?.plan ?? 'annual');
 
-  const loadPrices = useCallback(
+  useEffect(() => {
+    void refreshEntitlement();
+    purchaseService
+      .getOfferings()
+      .then(setOfferings, () => showToasts("Couldn't reach the store. Please try again later."));
+  }, []);
+
+  // A slow purchase can outlast the Paywall that began it: whichever is open then is finished.
+  useEffect(
     () =>
-      purchaseService
-        .getOfferings()
-        .then(setOfferings, () => showToasts("Couldn't reach the store. Please try again later.")),
-    [],
+      usePurchaseStore.subscribe(({ lastReply }, before) => {
+        if (lastReply === before.lastReply || !lastReply?.premium || !navigation.isFocused())
+          return;
+        if (wanted) changeSettings(wanted);
+        navigation.goBack();
+      }),
+    [navigation, wanted],
   );
-  useEffect(() => void loadPrices(), [loadPrices]);
-
-  function finish(): void {
-    // A slow purchase can outlast the Paywall, and closing it applies nothing.
-    if (!navigation.isFocused()) return;
-    if (wanted) changeSettings(wanted);
-    navigation.goBack();
-  }
-
-  async function buy(planId: PlanId): Promise<void> {
-    // Nothing is bought before its price has been shown.
-    if (!offerings.some(({ id }) => id === planId)) return loadPrices();
-    const outcome = await buyPlan(planId);
-    if (outcome === 'premium') {
-      showToasts('Premium is unlocked');
-      finish();
-    } else if (outcome !== 'ignored') {
-      showToasts("Couldn't complete the purchase. Nothing was changed.");
-    }
-  }
 
   return {
     offerings,
-    isBuying: usePurchaseStore(({ busyWith }) => busyWith === 'buy'),
-    buy,
-    finish,
+    plan,
+    choosePlan,
+    heldPlan: held?.plan ?? null,
+    isBuying: buying !== null,
+    effect: held && purchaseEffectText(plan, held, now()),
+    cannotVerify: isUnverified(held, now()),
+    // A tap on a Paywall that is sliding away would buy again.
+    buy: () => navigation.isFocused() && transact(plan),
   };
 }

@@ -5,15 +5,18 @@ import { create } from 'zustand';
 import { now } from '../services/clock/clock';
 import { purchaseService } from '../services/purchases/purchaseService';
 import { changeRecords } from './persistence';
+import { clearToasts, showToasts } from './toastStore';
 
-type Transaction = 'buy' | 'restore';
-type TransactionOutcome = 'premium' | 'notPremium' | 'failed' | 'ignored';
+/** The plan to buy, or a restore. */
+type Transaction = PlanId | 'restore';
 
-export const usePurchaseStore = create<{ busyWith: Transaction | null }>(() => ({
-  busyWith: null,
-}));
+interface PurchaseState {
+  busyWith: Transaction | null;
+  /** The reply to the latest transaction that got one. */
+  lastReply: Entitlement | null;
+}
 
-let transactionsDone = 0;
+export const usePurchaseStore = create<PurchaseState>(() => ({ busyWith: null, lastReply: null }));
 
 function cache(entitlement: Entitlement): void {
   const checkedAt = new Date(now()).toISOString();
@@ -21,30 +24,30 @@ function cache(entitlement: Entitlement): void {
 }
 
 export async function refreshEntitlement(): Promise<void> {
-  const doneBefore = transactionsDone;
+  const { lastReply } = usePurchaseStore.getState();
   const reply = await purchaseService.getEntitlement().catch(() => null);
   // A reply that was asked for before a purchase must not undo it.
-  if (reply && doneBefore === transactionsDone) cache(reply);
+  if (reply && lastReply === usePurchaseStore.getState().lastReply) cache(reply);
 }
 
-async function transact(
-  kind: Transaction,
-  call: () => Promise<Entitlement>,
-): Promise<TransactionOutcome> {
-  if (usePurchaseStore.getState().busyWith) return 'ignored';
-  usePurchaseStore.setState({ busyWith: kind });
-  const reply = await call().catch(() => null);
-  usePurchaseStore.setState({ busyWith: null });
-  if (!reply) return 'failed';
-  transactionsDone += 1;
-  cache(reply);
-  return reply.premium ? 'premium' : 'notPremium';
+function outcomeText(transaction: Transaction, reply: Entitlement | null): string {
+  if (transaction !== 'restore') {
+    return reply?.premium
+      ? 'Premium is unlocked'
+      : "Couldn't complete the purchase. Nothing was changed.";
+  }
+  if (!reply) return "Couldn't restore purchases. Please try again later.";
+  return reply.premium ? 'Premium restored' : 'There is no purchase to restore.';
 }
 
-export function buyPlan(planId: PlanId): Promise<TransactionOutcome> {
-  return transact('buy', () => purchaseService.purchase(planId));
-}
-
-export function restorePurchases(): Promise<TransactionOutcome> {
-  return transact('restore', () => purchaseService.restore());
+export async function transact(transaction: Transaction): Promise<void> {
+  if (usePurchaseStore.getState().busyWith) return;
+  usePurchaseStore.setState({ busyWith: transaction });
+  clearToasts();
+  const call =
+    transaction === 'restore' ? purchaseService.restore() : purchaseService.purchase(transaction);
+  const reply = await call.catch(() => null);
+  if (reply) cache(reply);
+  usePurchaseStore.setState({ busyWith: null, ...(reply && { lastReply: reply }) });
+  showToasts(outcomeText(transaction, reply));
 }

@@ -3,27 +3,32 @@
 import { PLANS, TRIAL_DAYS, type PlanId } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { PlanChoice } from '../../hooks/usePaywall';
 import { joinParts } from '../../text/wording';
-import type { Offering } from '../../hooks/usePaywall';
 import { AppText } from '../common/AppText';
 import { CheckRow } from '../common/CheckRow';
 import { layout } from '../common/layout';
 
-const PERIODS: Record<PlanId, string> = { monthly: 'a month', annual: 'a year', lifetime: 'once' };
+const PERIODS: Record<PlanId, string> = {
+  monthly: 'for one month',
+  annual: 'for one year',
+  lifetime: 'once',
+};
+const HELD = 'Your plan';
 
-function termsOf(offering: Offering | undefined): string {
+function termsOf(offering: PlanChoice['offerings'][number] | undefined): string {
   if (!offering) return 'Price unavailable';
   const price = `${offering.price} ${PERIODS[offering.id]}`;
   return offering.trialAvailable ? `${TRIAL_DAYS}-day free trial, then ${price}` : price;
 }
 
-interface PlanPickerProps {
-  offerings: readonly Offering[];
-  value: PlanId;
-  onChange: (plan: PlanId) => void;
-}
-
-export function PlanPicker({ offerings, value, onChange }: PlanPickerProps): ReactElement {
+export function PlanPicker({
+  offerings,
+  plan,
+  choosePlan,
+  heldPlan,
+  isBuying,
+}: PlanChoice): ReactElement {
   return (
     <View role="radiogroup" aria-label="Plan" style={layout.stack}>
       {PLANS.map(({ id, label }) => {
@@ -32,12 +37,20 @@ export function PlanPicker({ offerings, value, onChange }: PlanPickerProps): Rea
           <CheckRow
             key={id}
             role="radio"
-            label={joinParts([label, terms], ', ')}
-            isChecked={id === value}
-            onPress={() => onChange(id)}
+            label={joinParts([label, id === heldPlan && HELD, terms], ', ')}
+            isChecked={id === plan}
+            disabled={isBuying}
+            onPress={() => choosePlan(id)}
           >
             <View style={layout.fill}>
-              <AppText variant="strong">{label}</AppText>
+              <View style={layout.spread}>
+                <AppText variant="strong">{label}</AppText>
+                {id === heldPlan && (
+                  <AppText variant="smallStrong" tone="accent">
+                    {HELD}
+                  </AppText>
+                )}
+              </View>
               <AppText variant="small" tone="muted">
                 {terms}
               </AppText>

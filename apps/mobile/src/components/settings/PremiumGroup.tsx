@@ -17,11 +17,7 @@ export function PremiumGroup(): ReactElement {
   const freezesLeft = useFreezesLeft();
   return (
     <SettingsGroup title="Premium">
-      <ListRow
-        title="Plan"
-        value={status ?? 'Free'}
-        onPress={() => navigation.navigate('Paywall')}
-      />
+      <ListRow title="Plan" value={status} onPress={() => navigation.navigate('Paywall')} />
       {hasFreezes && (
         <GroupBlock>
           <AppText>{`Freezes left this month: ${freezesLeft}`}</AppText>

@@ -107,9 +107,8 @@ export class Year {
     this.wasPremium = isPremium;
   }
 
-  /** Waits for an action to finish or be killed. `onReply` hears what the user would be told. */
-  private async act<Reply>(action: Promise<Reply> | void, onReply?: (reply: Reply) => void) {
-    if (action) void action.then(onReply);
+  /** Waits for an action to finish or be killed. */
+  private async act(_action: unknown) {
     await settle();
     if (this.phone.disk.isKilled || this.chance(0.04)) await this.relaunch();
     else this.audit();
@@ -191,10 +190,11 @@ export class Year {
   private async buy() {
     if (this.phone.state.entitlement?.premium) return;
     this.paidUntil = 0;
-    await this.act(this.phone.app.buyPlan('monthly'), (outcome) => {
-      if (outcome !== 'premium') return;
-      this.tally.purchases += 1;
-      this.paidUntil = Date.now() + 27 * DAY;
-    });
+    const { transact, usePurchaseStore } = this.phone.app;
+    const before = usePurchaseStore.getState().lastReply;
+    await this.act(transact('monthly'));
+    if (usePurchaseStore.getState().lastReply === before) return;
+    this.tally.purchases += 1;
+    this.paidUntil = Date.now() + 27 * DAY;
   }
 }
