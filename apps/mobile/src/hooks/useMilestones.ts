@@ -1,7 +1,12 @@
-/** Each milestone with the day it was reached, and the hours completed so far. */
+/** Each milestone with the day it was reached, and the minutes completed so far. */
 
-import { completedMinutes, MILESTONE_HOURS, type Day } from '@morning/rules';
-import { useMemo } from 'react';
+import {
+  completedMinutes,
+  MILESTONE_HOURS,
+  sessionBehind,
+  type Day,
+  type MilestoneAward,
+} from '@morning/rules';
 import { localDayOf } from '../services/clock/clock';
 import { useRecordStore } from '../store/recordStore';
 import { useSessions } from './useRecords';
@@ -9,18 +14,22 @@ import { useSessions } from './useRecords';
 export interface Milestone {
   hours: number;
   reachedOn: Day | null;
+  isNext: boolean;
 }
 
-export function useMilestones(): { milestones: Milestone[]; totalHours: number } {
+export function useMilestones(): { milestones: Milestone[]; minutes: number } {
   const sessions = useSessions();
   const awards = useRecordStore((state) => state.awards);
-  const milestones = useMemo(
-    () =>
-      MILESTONE_HOURS.map((hours) => {
-        const award = awards.find((candidate) => candidate.hours === hours);
-        return { hours, reachedOn: award ? localDayOf(Date.parse(award.reachedAt)) : null };
-      }),
-    [awards],
-  );
-  return { milestones, totalHours: completedMinutes(sessions) / 60 };
+  const awardOf = (hours: number): MilestoneAward | undefined =>
+    awards.find((award) => award.hours === hours);
+  const dayOf = (award: MilestoneAward): Day =>
+    sessionBehind(award, sessions)?.localDate ?? localDayOf(Date.parse(award.reachedAt));
+  const next = MILESTONE_HOURS.find((hours) => !awardOf(hours));
+  return {
+    milestones: MILESTONE_HOURS.map((hours) => {
+      const award = awardOf(hours);
+      return { hours, reachedOn: award ? dayOf(award) : null, isNext: hours === next };
+    }),
+    minutes: completedMinutes(sessions),
+  };
 }

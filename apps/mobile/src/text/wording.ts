@@ -16,6 +16,12 @@ export function countText(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Such as "4 h 45 min". */
+export function durationText(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return joinParts([hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`], ' ');
+}
+
 export function activitiesText(ids: readonly ActivityId[]): string {
   return activitiesIn(ids)
     .map(({ label }) => label)

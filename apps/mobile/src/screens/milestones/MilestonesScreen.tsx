@@ -6,19 +6,19 @@ import { layout } from '../../components/common/layout';
 import { Page, PageTitle } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { MilestoneTile } from '../../components/milestones/MilestoneTile';
-import { countText } from '../../text/wording';
+import { durationText } from '../../text/wording';
 import { useMilestones } from '../../hooks/useMilestones';
 
 export function MilestonesScreen(): ReactElement {
-  const { milestones, totalHours } = useMilestones();
+  const { milestones, minutes } = useMilestones();
   return (
     <Screen>
       {/* With no control in it, the page takes the focus itself so that a keyboard can scroll it. */}
       <Page tabIndex={0}>
-        <PageTitle title="Milestones" subtitle={`${countText(totalHours, 'hour')} completed`} />
+        <PageTitle title="Milestones" subtitle={`${durationText(minutes)} completed`} />
         <View style={layout.wrap}>
           {milestones.map((milestone) => (
-            <MilestoneTile key={milestone.hours} {...milestone} />
+            <MilestoneTile key={milestone.hours} {...milestone} minutes={minutes} />
           ))}
         </View>
       </Page>
