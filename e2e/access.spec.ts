@@ -28,7 +28,7 @@ test.describe('at 320 by 568', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
   for (const size of ['normal', 'doubled']) {
-    test(`nothing overflows sideways with ${size} text`, async ({ app, page }) => {
+    test(`nothing overflows with ${size} text`, async ({ app, page }) => {
       await app.open(yearOfHistory('midnight'), TOUR_TIME);
       await tour(app, async (screen) => {
         if (size === 'doubled') await doubleText(page);
@@ -40,6 +40,23 @@ test.describe('at 320 by 568', () => {
 
 test.describe('at 360 by 640', () => {
   test.use({ viewport: { width: 360, height: 640 } });
+
+  test('the seven goals, and the six filters, each share one row', async ({ app, page }) => {
+    const rowsIn = (name: string) =>
+      page
+        .getByRole('radiogroup', { name })
+        .getByRole('radio')
+        .evaluateAll(
+          (radios) => new Set(radios.map((radio) => radio.getBoundingClientRect().top)).size,
+        );
+    await app.open(yearOfHistory('midnight'), TOUR_TIME);
+    await app.goTo('Settings');
+    expect(await rowsIn('Weekly goal')).toBe(1);
+    await app.goTo('History');
+    await app.radio('Meditated').tap();
+    expect(await rowsIn('Activity')).toBe(1);
+    expect((await app.radio('Read').boundingBox())?.width).toBeGreaterThanOrEqual(44);
+  });
 
   test('Start needs no scrolling', async ({ app }) => {
     await app.open(yearOfHistory('midnight'), TOUR_TIME);

@@ -1,7 +1,12 @@
 /** The app's native configuration. A build is private unless it is marked as a development one. */
 
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidStyles,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const APP_ID = 'app.morningroutinetimer';
 const DAWN = '#E4DEFF';
@@ -28,6 +33,20 @@ const withLargerDatabase: ConfigPlugin = (config) =>
       { type: 'property', key: DATABASE_SIZE_KEY, value: '64' },
     ];
     return gradle;
+  });
+
+/** From Android 15 a TextView draws wider than React Native measures, and drops a last word. */
+const withMeasuredTextWidth: ConfigPlugin = (config) =>
+  withAndroidStyles(config, (styles) => {
+    const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
+    const text = { name: 'AppTextView', parent: 'Widget.AppCompat.TextView' };
+    for (const item of [
+      { parent: text, name: 'android:useBoundsForWidth', value: 'false', targetApi: '35' },
+      { parent: getAppThemeGroup(), name: 'android:textViewStyle', value: `@style/${text.name}` },
+    ]) {
+      styles.modResults = assignStylesValue(styles.modResults, { ...item, add: true });
+    }
+    return styles;
   });
 
 const config: ExpoConfig = {
@@ -60,4 +79,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withLargerDatabase(config);
+export default withMeasuredTextWidth(withLargerDatabase(config));

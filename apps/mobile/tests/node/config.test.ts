@@ -3,16 +3,21 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from '@jest/globals';
+import { PALETTES } from '../../src/constants/theme';
 
 interface ManifestElement {
   $: Record<string, string>;
+  _?: string;
 }
 
 interface NativeSettings {
   android: {
     manifest: { manifest: Record<'uses-permission' | 'application', ManifestElement[]> };
+    styles: { resources: { style: (ManifestElement & { item: ManifestElement[] })[] } };
+    colors: { resources: { color: ManifestElement[] } };
     gradleProperties: { key?: string; value?: string }[];
   };
+  androidNavigationBar: unknown;
   ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
 }
 
@@ -26,7 +31,8 @@ function introspect(variant: string | undefined): NativeSettings {
       encoding: 'utf8',
     },
   );
-  return (JSON.parse(json) as { _internal: { modResults: NativeSettings } })._internal.modResults;
+  const { _internal, androidNavigationBar } = JSON.parse(json);
+  return { ..._internal.modResults, androidNavigationBar };
 }
 
 describe.each([
@@ -69,6 +75,26 @@ describe.each([
 
   test('stays out of Android backups', () => {
     expect(native.android.manifest.manifest.application[0]?.$['android:allowBackup']).toBe('false');
+  });
+
+  const named = <Item extends ManifestElement>(items: Item[] | undefined, name: string) =>
+    items?.find(({ $ }) => $.name === name);
+
+  test('has Android draw text as wide as it was measured', () => {
+    const { style } = native.android.styles.resources;
+    const textStyle = named(named(style, 'AppTheme')?.item, 'android:textViewStyle')?._ ?? '';
+    const items = named(style, textStyle.replace('@style/', ''))?.item;
+    expect(named(items, 'android:useBoundsForWidth')?._).toBe('false');
+  });
+
+  test('launches on a dark ground', () => {
+    for (const name of ['splashscreen_background', 'activityBackground']) {
+      expect(named(native.android.colors.resources.color, name)?._).toBe(PALETTES.midnight.page);
+    }
+  });
+
+  test("lets the theme show under Android's buttons", () => {
+    expect(native.androidNavigationBar).toEqual({ enforceContrast: false });
   });
 
   test('has a 64 MB database', () => {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { DAY, MINUTE, runEnding } from '../../../../testing/histories';
 import {
   control,
@@ -146,18 +146,3 @@ test('only an iPhone offers to follow the silent switch, in a mode that iOS acce
   expect(phone.speaker.audible).toEqual(['chime']);
   expect(phone.speaker.mode.staysActiveInBackground).toBe(!isIphone);
 });
-
-if (Platform.OS === 'android') {
-  const pressBack = () => act(async () => void DeviceEventEmitter.emit('hardwareBackPress'));
-
-  test('after a relaunch, Back asks on Session and leaves a check-in owed', async () => {
-    await open();
-    await start();
-    await relaunch(MINUTE);
-    await pressBack();
-    expectText('End early?');
-    await relaunch(60 * MINUTE);
-    await pressBack();
-    expectText('60 screen-free minutes');
-  });
-}

@@ -31,7 +31,11 @@ export class Device {
 
   keepAwake() {
     return {
-      activateKeepAwakeAsync: () => this.call(() => (this.isKeptAwake = true)),
+      // Taking the lock is slower than letting it go.
+      activateKeepAwakeAsync: async () => {
+        await new Promise((resolve) => setTimeout(resolve, 10));
+        await this.call(() => (this.isKeptAwake = true));
+      },
       deactivateKeepAwake: () => this.call(() => (this.isKeptAwake = false)),
     };
   }

@@ -7,7 +7,7 @@ export class Disk {
   unreadable = new Set<string>();
   capacity = 64 * 1024 * 1024;
   beforeWrite: (key: string) => 'ok' | 'fail' | 'kill' = () => 'ok';
-  /** Holds a call up before it takes effect, until the promise that this gives is kept. */
+  /** Holds up a write before it takes effect, or a read's answer, until its promise is kept. */
   holdUp: (call: 'read' | 'write', key: string) => Promise<unknown> | void = () => undefined;
   /** Such as "write morning:settings". */
   calls: string[] = [];
@@ -31,8 +31,9 @@ export class Disk {
     this.calls = [];
     const call = async <Result>(kind: 'read' | 'write', key: string, work: () => Result) => {
       this.calls.push(`${kind} ${key}`);
-      await this.holdUp(kind, key);
+      await (kind === 'write' && this.holdUp(kind, key));
       const result = own === this.process ? work() : undefined;
+      await (kind === 'read' && this.holdUp(kind, key));
       return own === this.process ? (result as Result) : new Promise(() => undefined);
     };
     return {

@@ -2,11 +2,12 @@
 
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLUMN_WIDTH } from '../../constants/theme';
 import { usePaletteInForce } from '../../hooks/useLight';
 import { useSystemColours } from '../../hooks/useSystemColours';
 import { ThemeContext } from '../../hooks/useTheme';
+import { FontScaleContext } from './AppText';
 import { Veil } from './Veil';
 
 interface AppFrameProps {
@@ -15,13 +16,14 @@ interface AppFrameProps {
 
 export function AppFrame({ children }: AppFrameProps): ReactElement {
   const palette = usePaletteInForce();
+  const { fontScale } = useWindowDimensions();
   useSystemColours(palette);
   return (
     <ThemeContext value={palette}>
       <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
       <View style={[styles.window, { backgroundColor: palette.border }]}>
         <View role="main" style={[styles.column, { backgroundColor: palette.page }]}>
-          {children}
+          <FontScaleContext value={fontScale}>{children}</FontScaleContext>
         </View>
         <Veil />
       </View>

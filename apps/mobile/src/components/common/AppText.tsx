@@ -1,6 +1,6 @@
 /** All text in the app: one type scale, and colours from the theme alone. */
 
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { fontFamily, fontSize, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -11,6 +11,9 @@ interface AppTextProps extends TextProps {
   centered?: boolean;
 }
 
+/** The system's text size. */
+export const FontScaleContext = createContext(1);
+
 export function AppText({
   variant = 'body',
   tone = 'text',
@@ -19,8 +22,14 @@ export function AppText({
   ...rest
 }: AppTextProps): ReactElement {
   const color = useTheme()[tone];
+  // Text on screen keeps its old layout when that size changes, unless it is made anew.
+  const fontScale = useContext(FontScaleContext);
   return (
-    <Text {...rest} style={[variants[variant], centered && styles.centered, { color }, style]} />
+    <Text
+      key={fontScale}
+      {...rest}
+      style={[variants[variant], centered && styles.centered, { color }, style]}
+    />
   );
 }
 

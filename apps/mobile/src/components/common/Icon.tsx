@@ -7,6 +7,14 @@ import { useTheme } from '../../hooks/useTheme';
 
 const SIZES = { sm: 18, md: 22, lg: 24, xl: 40 } as const;
 
+// On phones a Text drops `aria-hidden`, and needs each platform's own prop.
+const UNSPOKEN = {
+  'aria-hidden': true,
+  accessible: false,
+  accessibilityElementsHidden: true,
+  importantForAccessibility: 'no-hide-descendants',
+} as const;
+
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 interface IconProps {
@@ -17,6 +25,6 @@ interface IconProps {
 
 export function Icon({ name, size = 'md', tone = 'accent' }: IconProps): ReactElement {
   return (
-    <MaterialCommunityIcons aria-hidden name={name} size={SIZES[size]} color={useTheme()[tone]} />
+    <MaterialCommunityIcons {...UNSPOKEN} name={name} size={SIZES[size]} color={useTheme()[tone]} />
   );
 }

@@ -18,7 +18,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
 }
 
 export function TextField({ label, style, ...rest }: TextFieldProps): ReactElement {
-  const { text, muted, accent } = useTheme();
+  const { scheme, text, muted, accent } = useTheme();
   const input = useRef<TextInput>(null);
   const { touchProps, didTapCount } = useInputTapGuard();
   return (
@@ -29,6 +29,7 @@ export function TextField({ label, style, ...rest }: TextFieldProps): ReactEleme
       onFocus={() => didTapCount() || input.current?.blur()}
       aria-label={label}
       placeholderTextColor={muted}
+      keyboardAppearance={scheme}
       cursorColor={accent}
       style={[useCardStyle() as StyleProp<TextStyle>, styles.field, { color: text }, style]}
     />

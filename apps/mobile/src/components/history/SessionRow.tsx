@@ -47,13 +47,13 @@ export const SessionRow = memo(function SessionRow({ session }: SessionRowProps)
       onPress={() => open(session)}
       style={[useCardStyle(), styles.row]}
     >
-      <View style={[layout.wrap, styles.head]}>
-        <AppText variant="strong" style={styles.date}>
-          {dateText(localDate, 'short')}
-        </AppText>
-        {activitiesIn(activities).map(({ id, icon }) => (
-          <Icon key={id} name={icon} tone={id} />
-        ))}
+      <View style={layout.spread}>
+        <AppText variant="strong">{dateText(localDate, 'short')}</AppText>
+        <View style={layout.wrap}>
+          {activitiesIn(activities).map(({ id, icon }) => (
+            <Icon key={id} name={icon} tone={id} />
+          ))}
+        </View>
         {isInvited && (
           <AppText variant="smallLabel" tone="accent">
             {ADD_ACTIVITIES}
@@ -74,6 +74,4 @@ export const SessionRow = memo(function SessionRow({ session }: SessionRowProps)
 
 const styles = StyleSheet.create({
   row: { marginBottom: spacing.sm, paddingVertical: spacing.md, gap: 2 },
-  head: { alignItems: 'center' },
-  date: { flexGrow: 1 },
 });

@@ -3,7 +3,8 @@
 import { MS_PER_MINUTE, plannedMs, type Session } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Circle } from 'react-native-progress';
+// The ring without its animated wrapper, which hands a browser's SVG an attribute that it rejects.
+import { ProgressCircle } from 'react-native-progress/Circle';
 import { fontFamily, spacing } from '../../constants/theme';
 import { twoDigits } from '../../text/dates';
 import { countText } from '../../text/wording';
@@ -33,7 +34,7 @@ export function Countdown({ session, endsAt }: CountdownProps): ReactElement {
   const size = Math.min(useWindowDimensions().width - 2 * spacing.xxl, MAX_RING_SIZE);
   return (
     <View>
-      <Circle
+      <ProgressCircle
         aria-hidden
         animated={false}
         size={size}

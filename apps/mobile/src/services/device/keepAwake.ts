@@ -3,8 +3,15 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { onForeground } from './foreground';
 
+let lastCall: Promise<unknown> = Promise.resolve();
+
+/** A release that overtook a hold still under way would leave the screen on for good. */
+function inTurn(call: () => Promise<void>): void {
+  lastCall = lastCall.then(() => call()).catch(() => undefined);
+}
+
 function hold(): void {
-  activateKeepAwakeAsync().catch(() => undefined);
+  inTurn(activateKeepAwakeAsync);
 }
 
 /** Returns the function that lets the screen sleep again. */
@@ -14,6 +21,6 @@ export function keepScreenAwake(): () => void {
   const stopWatching = onForeground(hold);
   return () => {
     stopWatching();
-    deactivateKeepAwake().catch(() => undefined);
+    inTurn(deactivateKeepAwake);
   };
 }
