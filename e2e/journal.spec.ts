@@ -5,7 +5,9 @@ import { DAY, MINUTE, runEnding, TODAY, variedHistory } from '../testing/histori
 import { chance, pick, seededRandom } from '../testing/random';
 import { expect, test } from './support/app';
 
-test('History keeps its filter and month in view, and its place after an edit', async ({ app }) => {
+test('History keeps its filter and month in view, and its place after an edit or a deletion', async ({
+  app,
+}) => {
   await app.open({ sessions: runEnding('2027-01-05', 60, { activities: ['read'] }) });
   await app.goTo('History');
   await app.radio('Read').tap();
@@ -23,6 +25,11 @@ test('History keeps its filter and month in view, and its place after an edit', 
 
   await expect(row).toContainText('Focused');
   await expect.poll(() => row.boundingBox()).toEqual(place);
+  await app.button(/^Saturday, 12 December/).tap();
+  await app.button('Delete').tap();
+  await app.button('Delete session').tap();
+  await expect(app.text('30 sessions').first()).toBeInViewport();
+  await expect(row).toBeInViewport();
   await app.goTo('History');
   await expect(app.button(/^Tuesday, 5 January/)).toBeInViewport();
   await expect(app.radio('Read')).toBeChecked();

@@ -13,10 +13,10 @@ declare global {
 /** Fills storage from a page of the same origin that is not the app. */
 export async function seedStorage(page: Page, seed: Seed): Promise<void> {
   await page.goto('/metadata.json');
-  await page.evaluate(
-    (entries) => Object.assign(localStorage, entries) && null,
-    storageEntries(seed),
-  );
+  await page.evaluate((entries) => {
+    localStorage.clear();
+    Object.assign(localStorage, entries);
+  }, storageEntries(seed));
 }
 
 export class App {

@@ -2,7 +2,7 @@
 
 import { checkMissedDays, type Doubts } from './freezeCheck';
 import { findSession, withSession } from './history';
-import { awardsDue } from './milestones';
+import { awardsDue, milestonesAhead } from './milestones';
 import type { Moment, Records } from './records.types';
 import { currentDrafts } from './sessionLog';
 import { streaksOf } from './streak';
@@ -33,6 +33,7 @@ function raiseBestStreak(records: Records, moment: Moment): Records {
 
 function grantAwards(records: Records): Records {
   const { sessions, checkIns, awards } = records;
+  if (milestonesAhead(awards).length === 0) return records;
   // What just ended comes last even if the clock was set back, so the award is its own.
   const earlier = sessions.filter((each) => isCompleted(each) && !findSession(checkIns, each.id));
   const due = awardsDue(earlier.reverse().concat(checkIns), awards);

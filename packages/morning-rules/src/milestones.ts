@@ -4,12 +4,16 @@ import type { MilestoneAward, Session } from './records.types';
 
 export const MILESTONE_HOURS = [1, 5, 10, 25, 50, 100, 250, 500] as const;
 
+export function milestonesAhead(held: readonly MilestoneAward[]): number[] {
+  return MILESTONE_HOURS.filter((hours) => !held.some((award) => award.hours === hours));
+}
+
 /** The awards earned and not yet held, given the completed sessions in the order they ended. */
 export function awardsDue(
   completions: readonly { plannedMinutes: number; endedAt: Session['endedAt'] }[],
   held: readonly MilestoneAward[],
 ): MilestoneAward[] {
-  const open = MILESTONE_HOURS.filter((hours) => !held.some((award) => award.hours === hours));
+  const open = milestonesAhead(held);
   const due: MilestoneAward[] = [];
   let minutes = 0;
   for (const { plannedMinutes, endedAt } of completions) {

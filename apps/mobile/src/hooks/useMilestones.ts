@@ -3,6 +3,7 @@
 import {
   completedMinutes,
   MILESTONE_HOURS,
+  milestonesAhead,
   sessionBehind,
   type Day,
   type MilestoneAward,
@@ -20,14 +21,12 @@ export interface Milestone {
 export function useMilestones(): { milestones: Milestone[]; minutes: number } {
   const sessions = useSessions();
   const awards = useRecordStore((state) => state.awards);
-  const awardOf = (hours: number): MilestoneAward | undefined =>
-    awards.find((award) => award.hours === hours);
   const dayOf = (award: MilestoneAward): Day =>
     sessionBehind(award, sessions)?.localDate ?? localDayOf(Date.parse(award.reachedAt));
-  const next = MILESTONE_HOURS.find((hours) => !awardOf(hours));
+  const [next] = milestonesAhead(awards);
   return {
     milestones: MILESTONE_HOURS.map((hours) => {
-      const award = awardOf(hours);
+      const award = awards.find((each) => each.hours === hours);
       return { hours, reachedOn: award ? dayOf(award) : null, isNext: hours === next };
     }),
     minutes: completedMinutes(sessions),

@@ -1,6 +1,7 @@
 /** History: every finished session, newest first, by activity and from any month. */
 
 import { ACTIVITIES, entryOf, type ActivityId } from '@morning/rules';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { ActivityFilter } from '../../components/common/ActivityFilter';
@@ -36,9 +37,12 @@ function NothingListed({ activity }: { activity: ActivityId | null }): ReactElem
   );
 }
 
-export function HistoryScreen(props: HistoryProps): ReactElement {
+export function HistoryScreen(props: HistoryProps): ReactElement | null {
   const { activity, month, show, list, hasSessions, months, listed, laterMonth } =
     useHistory(props);
+  // The tab always opens at the top, so behind another tab its rows would be kept up for nothing.
+  const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'History');
+  if (!isOpenTab) return null;
   const picker = (
     <MonthPicker months={months} onPick={(picked) => show({ activity, month: picked })} />
   );
@@ -61,6 +65,9 @@ export function HistoryScreen(props: HistoryProps): ReactElement {
         renderItem={({ item }) => <SessionRow session={item} />}
         renderSectionHeader={({ section }) => <MonthHeading {...section} />}
         stickySectionHeadersEnabled
+        initialNumToRender={8}
+        // Seven screens each way: most of the longest fling.
+        windowSize={15}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           laterMonth ? (
