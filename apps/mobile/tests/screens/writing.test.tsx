@@ -101,6 +101,18 @@ test('a mood chosen after a failed Skip is stored by Try again', async () => {
   expect(stored('sessions:2027-01')).toMatchObject([{ mood: 'focused' }]);
 });
 
+test('a keystroke that lands while Check-in closes does not reopen it', async () => {
+  await open();
+  await runToZero();
+  const { onChangeText } = screen.getByLabelText('Note').props;
+  phone.disk.holdUp = () => after(500);
+  await tap('Skip');
+  act(() => onChangeText('Late'));
+  await wait(2000);
+  expectStreaks(1, 1);
+  expect(stored('checkIn')).toBeNull();
+});
+
 test('a draft stays stored until its session is', async () => {
   await open();
   await runToZero();

@@ -36,10 +36,7 @@ export function Screen({ hasGradient = false, children }: ScreenProps): ReactEle
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  // A browser would let the keyboard reach a covered screen, and go on styling it.
-  covered: Platform.select({
-    web: { visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle,
-    default: {},
-  }),
+  // A browser would let the keyboard reach a covered tab.
+  covered: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
   notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

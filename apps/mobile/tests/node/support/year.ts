@@ -108,14 +108,15 @@ export class Year {
   }
 
   /** Waits for an action to finish or be killed. */
-  private async act(_action: unknown) {
+  private async act(action: () => unknown) {
+    action();
     await settle();
     if (this.phone.disk.isKilled || this.chance(0.04)) await this.relaunch();
     else this.audit();
   }
 
   private open() {
-    return this.chance(0.25) ? this.relaunch() : this.act(this.phone.foreground());
+    return this.chance(0.25) ? this.relaunch() : this.act(() => this.phone.foreground());
   }
 
   private async openOnWrongDate() {
@@ -129,13 +130,13 @@ export class Year {
   private async morning() {
     const { phone } = this;
     const minutes = this.pick(SESSION_LENGTHS);
-    await this.act(phone.app.startSession(minutes));
+    await this.act(() => phone.app.startSession(minutes));
     if (this.chance(0.05)) setZone(this.pick(ZONES));
     if (this.chance(0.03)) phone.pass(-120 * MINUTE);
     if (this.chance(0.1)) {
       phone.pass(12 * MINUTE);
       this.tally.earlyEnds += 1;
-      await this.act(phone.app.endSessionEarly());
+      await this.act(() => phone.app.endSessionEarly());
     } else if (this.chance(0.95)) {
       phone.pass(minutes * MINUTE);
       await this.open();
@@ -149,7 +150,7 @@ export class Year {
     for (let first = owed(); first; first = owed()) {
       const typed = this.anyLog();
       ledger.allow(`draft ${first.id}`, logFact(typed));
-      await this.act(phone.app.editCheckIn(() => typed));
+      await this.act(() => phone.app.editCheckIn(() => typed));
 
       const draft = owed();
       if (!draft) return;
@@ -158,7 +159,7 @@ export class Year {
       ledger.allow(`log ${draft.id}`, log);
       ledger.allow(`draft ${draft.id}`, undefined);
       this.tally.checkIns += 1;
-      await this.act(phone.app.closeCheckIn(draft.id, how));
+      await this.act(() => phone.app.closeCheckIn(draft.id, how));
     }
   }
 
@@ -172,19 +173,19 @@ export class Year {
   private async edit({ id }: Session) {
     const log = this.anyLog();
     this.ledger.allow(`edit ${id}`, logFact(log));
-    await this.act(this.phone.app.changeEdit(id, () => log));
+    await this.act(() => this.phone.app.changeEdit(id, () => log));
     this.tally.edits += 1;
     const unsaved = this.phone.state.edits.find((edit) => edit.id === id);
     if (unsaved) this.ledger.allow(`log ${id}`, logFact(unsaved));
     this.ledger.allow(`edit ${id}`, undefined);
-    await this.act(this.phone.app.saveEdit(id));
+    await this.act(() => this.phone.app.saveEdit(id));
   }
 
   private remove(session: Session) {
     const names = ['start', 'end', 'log', 'edit'].map((part) => `${part} ${session.id}`);
     for (const name of names) this.ledger.allow(name, undefined);
     this.tally.deletions += 1;
-    return this.act(this.phone.app.deleteSession(session.id));
+    return this.act(() => this.phone.app.deleteSession(session.id));
   }
 
   private async buy() {
@@ -192,7 +193,7 @@ export class Year {
     this.paidUntil = 0;
     const { transact, usePurchaseStore } = this.phone.app;
     const before = usePurchaseStore.getState().lastReply;
-    await this.act(transact('monthly'));
+    await this.act(() => transact('monthly'));
     if (usePurchaseStore.getState().lastReply === before) return;
     this.tally.purchases += 1;
     this.paidUntil = Date.now() + 27 * DAY;
