@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { sessionOn, TODAY } from '../../../testing/histories';
 import {
+  ACTIVITIES,
   byNewest,
   isSameLog,
   lastTimeBefore,
@@ -30,6 +31,14 @@ test('an edit stores each activity once and changes nothing but the log', () => 
     note: 'Tea',
     updatedAt,
   });
+});
+
+test("all 32 combinations of activities are kept, in the catalog's order", () => {
+  for (let bits = 0; bits < 32; bits += 1) {
+    const ids = ACTIVITIES.filter((_, index) => bits & (1 << index)).map(({ id }) => id);
+    const session = sessionOn(TODAY, { activities: [...ids].reverse() });
+    expect(withLog(session, session, 0).activities).toEqual(ids);
+  }
 });
 
 test('logs differ by mood, note or activities, but not by their order', () => {

@@ -95,8 +95,9 @@ test('Monthly bought during Annual is added to its end, once', async () => {
   await choose(/^Monthly/);
   expectText('Buy adds Monthly to the end of your plan: premium until 6 Feb 2028.');
   const { onClick } = control('button', 'Buy').props;
-  await tap('Buy');
-  onClick();
+  act(() => onClick());
+  await wait();
+  act(() => onClick());
   await wait(1000);
   expectText('Monthly · until 6 Feb 2028');
 });

@@ -237,7 +237,6 @@ test('a draft is kept while its month cannot be read', async () => {
 test('a screen that fails to draw says so, and the session outlives it', async () => {
   await open();
   await start();
-  const logged = jest.spyOn(console, 'error').mockImplementation();
   const insets = jest.requireMock('react-native-safe-area-context').useSafeAreaInsets;
   await insets.withImplementation(
     () => {
@@ -245,7 +244,7 @@ test('a screen that fails to draw says so, and the session outlives it', async (
     },
     () => tap('End early'),
   );
-  logged.mockRestore();
+  jest.mocked(console.error).mockClear();
   expectText('Something went wrong');
   await tap('Try again');
   expectText('60:00');

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { MINUTE, runEnding, sessionOn, TODAY } from '../../../../testing/histories';
+import { DAY, MINUTE, runEnding, sessionOn, TODAY } from '../../../../testing/histories';
 import {
   after,
   choose,
@@ -134,6 +134,14 @@ test.each([1, 2, 3, 4])('a kill at write %i after zero leaves the check-in owed'
   await tap('Skip');
   expectStreaks(1, 1);
   expectText('Milestone reached: 1 hour');
+});
+
+test.each([1, 2])('a kill at write %i of a launch costs no freeze', async (at) => {
+  await open({ sessions: runEnding(TODAY, 3), premium: true });
+  killAtWrite(at);
+  await relaunch(2 * DAY);
+  await relaunch();
+  expectStreaks(3, 3);
 });
 
 test('however many changes fail, a key is written once when storage is back', async () => {

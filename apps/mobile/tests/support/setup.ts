@@ -3,7 +3,14 @@
 import 'react-native-gesture-handler/jestSetup';
 import { setZone } from './zoneDouble';
 
-beforeEach(() => setZone('UTC'));
+// React and the navigators report misuse only through the console.
+const loggedErrors = jest.spyOn(console, 'error').mockImplementation();
+
+beforeEach(() => {
+  setZone('UTC');
+  loggedErrors.mockClear();
+});
+afterEach(() => expect(loggedErrors).not.toHaveBeenCalled());
 
 jest.mock(
   'react-native-safe-area-context',
