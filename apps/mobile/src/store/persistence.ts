@@ -66,7 +66,8 @@ export async function loadRecords(): Promise<boolean> {
     const texts = await readTexts();
     if (writesSince(before, getState).length > 0) return false;
     setState(recordsFrom(texts));
-    if (texts.has(DELETING_KEY)) queue.add([erasure]);
+    // After launch the mark can only be another browser tab's, which finishes by itself.
+    if (before.phase !== 'ready' && texts.has(DELETING_KEY)) queue.add([erasure]);
     return true;
   } catch (error) {
     setState({ phase: error instanceof NewerFormatError ? 'newerFormat' : 'unreadable' });

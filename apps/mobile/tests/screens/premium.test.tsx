@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY, MINUTE, runEnding, TODAY } from '../../../../testing/histories';
 import {
   after,

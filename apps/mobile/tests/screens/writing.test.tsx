@@ -249,6 +249,17 @@ describe('Delete all data', () => {
     await expectOnlyThePurchaseLeft();
   });
 
+  test('is finished only once, even if its mark could not be read', async () => {
+    await open(SEED);
+    killAtWrite(2);
+    await deleteAllData();
+    phone.disk.unreadable = new Set(['morning:deleting', 'morning:entitlement']);
+    await relaunch();
+    await completeMorning();
+    await tap('Try again');
+    expectStreaks(1, 1);
+  });
+
   test('works on a full disk, and no waiting write brings anything back', async () => {
     await open(SEED);
     fillDisk();

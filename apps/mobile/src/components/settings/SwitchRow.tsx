@@ -17,10 +17,11 @@ interface SwitchRowProps {
 
 export function SwitchRow({ title, setting }: SwitchRowProps): ReactElement {
   const [isOn, setIsOn] = useEditableSetting(setting);
-  const { accent, muted, card } = useTheme();
+  const { scheme, accent, muted, card, text } = useTheme();
   const { touchProps, didTapCount } = useInputTapGuard();
+  const thumbColor = scheme === 'dark' ? text : card;
   // The web has a second prop for the thumb while it is on.
-  const thumb = { thumbColor: card, activeThumbColor: card };
+  const thumb = { thumbColor, activeThumbColor: thumbColor };
   return (
     <View style={layout.row}>
       <TouchArea onPress={() => setIsOn(!isOn)} style={styles.title}>

@@ -65,7 +65,6 @@ export function HistoryScreen(props: HistoryProps): ReactElement | null {
         renderItem={({ item }) => <SessionRow session={item} />}
         renderSectionHeader={({ section }) => <MonthHeading {...section} />}
         stickySectionHeadersEnabled
-        initialNumToRender={8}
         // Seven screens each way: most of the longest fling.
         windowSize={15}
         contentContainerStyle={styles.list}

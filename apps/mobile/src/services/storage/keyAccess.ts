@@ -96,7 +96,7 @@ export async function eraseKeys(): Promise<void> {
     (key) => !survivesDeletion(key),
   );
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  for (const key of keys) {
+  for (const key of [...keys, DELETING_KEY]) {
     keysThatFailed.delete(key);
     known.delete(key);
   }
