@@ -41,5 +41,11 @@ export function endSessionEarly(): void {
 }
 
 export function deleteSession(id: string): void {
-  changeRecords(({ sessions }) => ({ sessions: withoutSession(sessions, id) }), 'Session deleted');
+  changeRecords(
+    ({ sessions, edits }) => ({
+      sessions: withoutSession(sessions, id),
+      edits: withoutSession(edits, id),
+    }),
+    'Session deleted',
+  );
 }
