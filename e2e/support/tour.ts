@@ -59,6 +59,7 @@ export async function tour(app: App, visit: (name: string) => Promise<void>): Pr
   await app.button('Start').waitFor();
   await visit('saved');
   await page.clock.fastForward(10_000);
+  await visit('home-done');
 
   await app.goTo('History');
   await app.radio('Meditated').tap();

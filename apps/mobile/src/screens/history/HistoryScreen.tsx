@@ -65,8 +65,8 @@ export function HistoryScreen(props: HistoryProps): ReactElement | null {
         renderItem={({ item }) => <SessionRow session={item} />}
         renderSectionHeader={({ section }) => <MonthHeading {...section} />}
         stickySectionHeadersEnabled
-        // Seven screens each way: most of the longest fling.
-        windowSize={15}
+        // Four screens each way keep ahead of a fling. More would slow every tap on a long list.
+        windowSize={9}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           laterMonth ? (
