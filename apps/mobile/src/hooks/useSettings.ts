@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { WantedChoice } from '../constants/routes.types';
 import { useRecordStore } from '../store/recordStore';
 import { changeSettings, deleteAllData } from '../store/settingsActions';
-import { useSetting, useToday } from './useRecords';
+import { useDayRecords, useSetting, useToday } from './useRecords';
 
 interface GatedChoices {
   isChoiceLocked: (choice: Gated) => boolean;
@@ -33,7 +33,7 @@ export function useGatedChoices(): GatedChoices {
 
 export function useFreezesLeft(): number {
   const today = useToday();
-  return useRecordStore((state) => freezesLeft(state, monthOf(today), today));
+  return freezesLeft(useDayRecords(), monthOf(today), today);
 }
 
 export function useDeleteAll(): () => void {

@@ -30,12 +30,16 @@ export function Heatmap({ figures, activity }: HeatmapProps): ReactElement {
   const theme = useTheme();
   const today = useToday();
   const offset = weekdayOf(`${figures.month}-01`);
-  const cells = figures.days.map((summary, index) => ({
-    summary,
-    ...lookOf(shadeOf(summary, activity), activity, theme),
-    left: ((offset + index) % WEEKDAYS.length) * COLUMN,
-    top: Math.floor((offset + index) / WEEKDAYS.length) * ROW_HEIGHT,
-  }));
+  const cells = figures.days.map((summary, index) => {
+    const shade = shadeOf(summary, activity);
+    return {
+      summary,
+      shade,
+      ...lookOf(shade, activity, theme),
+      left: ((offset + index) % WEEKDAYS.length) * COLUMN,
+      top: Math.floor((offset + index) / WEEKDAYS.length) * ROW_HEIGHT,
+    };
+  });
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.weekdays}>
@@ -59,7 +63,7 @@ export function Heatmap({ figures, activity }: HeatmapProps): ReactElement {
             />
           ))}
         </Svg>
-        {cells.map(({ summary, ink, left, top }, index) => (
+        {cells.map(({ summary, shade, ink, left, top }, index) => (
           <DayCell
             key={index}
             testID="heatmap-day"
@@ -74,7 +78,7 @@ export function Heatmap({ figures, activity }: HeatmapProps): ReactElement {
               summary.day === today && [styles.today, { borderColor: theme.text }],
             ]}
           >
-            {shadeOf(summary, activity) === 'frozen' ? (
+            {shade === 'frozen' ? (
               <Icon name="snowflake" size="sm" />
             ) : (
               <AppText

@@ -1,7 +1,7 @@
 /** The loop's volume follows the wall clock, so it is right however few timers have run. */
 
 export const FADE_MS = 3000;
-export const STOP_FADE_MS = 300;
+const STOP_FADE_MS = 300;
 // Setting the volume reports a status, which would set it again at once without steps.
 const STEPS = 30;
 

@@ -39,5 +39,6 @@ export function localDayOf(time: number): Day {
 export function currentMoment(): Moment {
   zone = askForZone();
   const time = now();
-  return { now: time, today: localDayOf(time), utcOffsetMinutes: utcOffsetAt(time) };
+  const utcOffsetMinutes = utcOffsetAt(time);
+  return { now: time, today: wallClockAt(time, utcOffsetMinutes).day, utcOffsetMinutes };
 }
