@@ -1,9 +1,9 @@
 /** When the check for missed days runs, and over which days. */
 
-import { earlierOf, laterOf, monthOf, shiftDay, wallClockAt } from './days';
-import { coverMissedDays, FREEZES_PER_MONTH } from './freezes';
-import type { Day, Entitlement, Moment, ReadFault, Records } from './records.types';
-import { isRunning } from './timer';
+import { earlierOf, monthOf, shiftDay } from './days';
+import { coverEnds, coverMissedDays, FREEZES_PER_MONTH } from './freezes';
+import type { Day, Entitlement, Moment, ReadFault, Records, Session } from './records.types';
+import { isCompleted, isRunning } from './timer';
 
 /** What the app may not know yet. */
 export interface Doubts {
@@ -29,12 +29,13 @@ function isOverdue(entitlement: Entitlement | null, now: number): boolean {
   );
 }
 
-/** Freezes cover the days before this one: up to today, or as far as a lapsed plan still ran. */
-function coverEnds(entitlement: Entitlement | null, moment: Moment): Day | null {
-  if (entitlement?.premium) return moment.today;
-  if (!entitlement?.expiresAt) return null;
-  const lastInstant = Date.parse(entitlement.expiresAt) - 1;
-  return shiftDay(wallClockAt(lastInstant, moment.utcOffsetMinutes).day, 1);
+/** Tells a corrected clock, which leaves one stray morning at most, from a clock set back. */
+function isLivingOn(today: Day, sessions: readonly Session[]): boolean {
+  const ahead = sessions.filter((session) => session.localDate > today && isCompleted(session));
+  return (
+    new Set(ahead.map(({ localDate }) => localDate)).size <= 1 &&
+    sessions.some(({ localDate }) => localDate === today)
+  );
 }
 
 export function checkMissedDays(records: Records, moment: Moment, doubts: Doubts): Records {
@@ -43,9 +44,9 @@ export function checkMissedDays(records: Records, moment: Moment, doubts: Doubts
   const until = earlierOf(sessions.find(isRunning)?.localDate ?? today, today);
   if (settings.lastStreakCheckDate === until) return records;
 
-  // A clock set back takes the check date with it, but the gaps before a session are settled.
-  const newest = sessions.find(({ localDate }) => localDate < today);
-  const first = laterOf(settings.lastStreakCheckDate ?? today, newest?.localDate ?? '');
+  const first = settings.lastStreakCheckDate ?? until;
+  // Moving the check date back opens settled gaps to freezes again.
+  if (first > until && !isLivingOn(today, sessions)) return records;
   if (restsOnUnread(doubts.faults, first)) return records;
   if (doubts.isPlanUnconfirmed && isOverdue(entitlement, moment.now)) return records;
 

@@ -1,22 +1,24 @@
 /** Which missed days freezes cover, and which of them count as used. */
 
 import { monthOf, shiftDay, wallClockAt } from './days';
-import type { Day, DayRecords, Moment, Month, StreakFreeze } from './records.types';
-import { countedDays, streaksOn } from './streak';
+import type { Day, DayRecords, Entitlement, Moment, Month, StreakFreeze } from './records.types';
+import { countedDays, isCounted, streaksOn } from './streak';
 
 export const FREEZES_PER_MONTH = 2;
 
-export interface FreezeNews {
-  days: Day[];
-  /** The day on which the streak broke all the same. */
-  uncoveredDay: Day | null;
+/** Freezes cover the days before this one: up to today, or as far as a lapsed plan still ran. */
+export function coverEnds(entitlement: Entitlement | null, moment: Moment): Day | null {
+  if (entitlement?.premium) return moment.today;
+  if (!entitlement?.expiresAt) return null;
+  const lastInstant = Date.parse(entitlement.expiresAt) - 1;
+  return shiftDay(wallClockAt(lastInstant, moment.utcOffsetMinutes).day, 1);
 }
 
 /** A wrong clock can freeze days to come. Such a freeze is used only once its day is missed. */
 export function frozenDays({ sessions, freezes }: DayRecords, today: Day): Day[] {
   return freezes
     .map(({ coveredDate }) => coveredDate)
-    .filter((day) => day < today && countedDays(sessions, day, day).size === 0);
+    .filter((day) => day < today && !isCounted(sessions, day));
 }
 
 export function freezesLeft({ sessions, freezes }: DayRecords, month: Month, today: Day): number {
@@ -43,18 +45,4 @@ export function coverMissedDays(
     freezes = [...others, { id: `freeze-${day}`, coveredDate: day, monthKey, appliedAt }];
   }
   return freezes;
-}
-
-/** The freezes that were applied today. */
-export function freezeNews(records: DayRecords, moment: Moment): FreezeNews | null {
-  const { today, utcOffsetMinutes } = moment;
-  const freezes = records.freezes.filter(
-    ({ appliedAt }) => wallClockAt(Date.parse(appliedAt), utcOffsetMinutes).day === today,
-  );
-  const days = frozenDays({ ...records, freezes }, today).sort();
-  const last = days.at(-1);
-  if (!last) return null;
-  const next = shiftDay(last, 1);
-  const isBroken = next < today && streaksOn(records, shiftDay(next, 1)).current === 0;
-  return { days, uncoveredDay: isBroken ? next : null };
 }

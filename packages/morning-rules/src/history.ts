@@ -2,7 +2,7 @@
 
 import type { ActivityId } from './catalog';
 import { monthOf } from './days';
-import type { Month, Session } from './records.types';
+import type { Day, Month, Session } from './records.types';
 import { isRunning } from './timer';
 
 type Dated = Pick<Session, 'localDate' | 'startedAt'>;
@@ -43,6 +43,12 @@ export function listedSessions(
     (session) =>
       !isRunning(session) && (activity === null || session.activities.includes(activity)),
   );
+}
+
+/** Those of that day and later, found without reading the years before. */
+export function sessionsSince(history: readonly Session[], first: Day): readonly Session[] {
+  const end = history.findIndex(({ localDate }) => localDate < first);
+  return end === -1 ? history : history.slice(0, end);
 }
 
 export function sessionsOfMonth(history: readonly Session[], month: Month): Session[] {

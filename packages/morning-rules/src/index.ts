@@ -16,5 +16,6 @@ export type * from './records.types';
 export * from './sessionLog';
 export * from './settings';
 export * from './streak';
+export * from './streakNews';
 export * from './timer';
 export * from './week';

@@ -5,8 +5,6 @@ import { monthOf } from './days';
 import { findSession } from './history';
 import type { ReadFault, Session, SessionLog } from './records.types';
 
-const BLANK_LOG: SessionLog = { mood: null, activities: [], note: '' };
-
 /** In UTF-16 code units, the unit of a text input's `maxLength`. */
 export const NOTE_LIMIT = 2000;
 
@@ -33,6 +31,10 @@ export function withLog(session: Session, log: SessionLog, now: number): Session
   return { ...session, mood, activities: inCatalogOrder(activities), note, updatedAt };
 }
 
+export function isBlankLog({ mood, activities, note }: SessionLog): boolean {
+  return mood === null && activities.length === 0 && note.trim() === '';
+}
+
 export function isSameLog(a: SessionLog, b: SessionLog): boolean {
   return (
     a.mood === b.mood &&
@@ -50,7 +52,7 @@ export function currentDrafts(
   const current = drafts.filter((draft) => {
     const session = findSession(sessions, draft.id);
     if (!session) return faults.some(({ month }) => month === monthOf(draft.localDate));
-    return session.updatedAt === draft.updatedAt || isSameLog(session, BLANK_LOG);
+    return session.updatedAt === draft.updatedAt || isBlankLog(session);
   });
   return current.length === drafts.length ? drafts : current;
 }

@@ -7,6 +7,8 @@ import { hasBegun, isCompleted } from './timer';
 export interface Streaks {
   current: number;
   longest: number;
+  /** The longest of the runs before the current one. */
+  longestEarlier: number;
 }
 
 // A day takes the highest mark that applies; a day with no mark breaks the run.
@@ -31,13 +33,16 @@ export function streaksOn({ sessions, freezes }: DayRecords, today: Day): Streak
   }
 
   let current = 0;
-  let longest = 0;
+  let longestEarlier = 0;
   for (const value of marks) {
-    if (value === COUNTED) current += 1;
-    else if (value !== BRIDGED) current = 0;
-    if (current > longest) longest = current;
+    if (value === COUNTED) {
+      current += 1;
+    } else if (value !== BRIDGED) {
+      longestEarlier = Math.max(longestEarlier, current);
+      current = 0;
+    }
   }
-  return { current, longest };
+  return { current, longest: Math.max(longestEarlier, current), longestEarlier };
 }
 
 /** Today, or after travel westwards the date of a morning that is already done. */
@@ -57,4 +62,13 @@ export function countedDays(sessions: readonly Session[], first: Day, last: Day)
     if (localDate >= first && localDate <= last && status === 'completed') days.add(localDate);
   }
   return days;
+}
+
+export function isCounted(sessions: readonly Session[], day: Day): boolean {
+  return sessions.some((session) => session.localDate === day && isCompleted(session));
+}
+
+/** The place in its streak that a completed session would give the day. Null if it has one. */
+export function streakDayAtStake(records: DayRecords, day: Day): number | null {
+  return isCounted(records.sessions, day) ? null : streaksOn(records, day).current + 1;
 }

@@ -2,8 +2,11 @@
 
 import { daysFrom, shiftDay, weekdayOf } from './days';
 import { summariseDays, type DaySummary } from './daySummaries';
-import type { DayRecords, Moment } from './records.types';
+import { sessionsSince } from './history';
+import type { DayRecords, Moment, Session } from './records.types';
+import { isBlankLog } from './sessionLog';
 import { latestDay } from './streak';
+import { minutesSpent } from './timer';
 
 const CHART_CAP_MINUTES = 90;
 
@@ -15,14 +18,21 @@ export interface WeekProgress {
 
 export function weekProgress(records: DayRecords, goal: number, moment: Moment): WeekProgress {
   const monday = shiftDay(moment.today, -weekdayOf(moment.today));
-  const week = summariseDays(records, daysFrom(monday, 7), moment);
+  const sessions = sessionsSince(records.sessions, monday);
+  const week = summariseDays({ ...records, sessions }, daysFrom(monday, 7), moment);
   const days = week.filter(({ state }) => state === 'complete').length;
   return { days, goal, isMet: days >= goal };
 }
 
+/** Ended in its first minute with nothing logged: a slip of the finger, not a morning. */
+function isSlip(session: Session): boolean {
+  return session.status === 'abandoned' && minutesSpent(session) < 1 && isBlankLog(session);
+}
+
 export function lastSevenDays(records: DayRecords, moment: Moment): DaySummary[] {
   const first = shiftDay(latestDay(records.sessions, moment), -6);
-  return summariseDays(records, daysFrom(first, 7), moment);
+  const sessions = sessionsSince(records.sessions, first).filter((each) => !isSlip(each));
+  return summariseDays({ ...records, sessions }, daysFrom(first, 7), moment);
 }
 
 /** A bar's height, from 0 to 1. */

@@ -1,7 +1,15 @@
 import { describe, expect, test } from '@jest/globals';
 import { runEnding, sessionOn, TODAY } from '../../../testing/histories';
-import { freezesLeft } from '../src';
-import { PREMIUM, recordsOf, freezeOn, openOn, frozenDays, streakIn } from './support/records';
+import { catchUp, freezesLeft } from '../src';
+import {
+  PREMIUM,
+  recordsOf,
+  freezeOn,
+  momentOn,
+  openOn,
+  frozenDays,
+  streakIn,
+} from './support/records';
 
 describe('freezes', () => {
   const fourDays = runEnding('2027-01-04', 4);
@@ -21,7 +29,6 @@ describe('freezes', () => {
   test.each([
     ['for a free user', recordsOf(fourDays, '2027-01-04', { entitlement: null })],
     ['before any check', recordsOf(fourDays, null)],
-    ['when the last check is later than today', recordsOf(fourDays, '2027-01-09')],
     ['without a streak to protect', recordsOf([sessionOn('2026-12-20')], '2027-01-03')],
     [
       'once two are used',
@@ -34,6 +41,31 @@ describe('freezes', () => {
     expect(after.freezes).toEqual(records.freezes);
     expect(after.settings.lastStreakCheckDate).toBe(TODAY);
     expect(streakIn(after)).toBe(0);
+  });
+
+  test.each([
+    ['stays while today has no session', [], '2027-01-09'],
+    ['moves back once today has one', [TODAY], TODAY],
+    ['moves back past one counted day', [TODAY, '2027-01-09', '2027-01-09'], TODAY],
+    ['stays behind two counted days', [TODAY, '2027-01-08', '2027-01-09'], '2027-01-09'],
+  ])('cover nothing under a check date later than today, which %s', (_, days, checkDate) => {
+    const sessions = [...fourDays, ...days.map((day) => sessionOn(day))];
+    const after = openOn(recordsOf(sessions, '2027-01-09'));
+    expect(after.freezes).toEqual([]);
+    expect(after.settings.lastStreakCheckDate).toBe(checkDate);
+  });
+
+  test.each([
+    [-8, ['2027-01-04']],
+    [9, ['2027-01-04', '2027-01-05']],
+  ])("end on a lapsed plan's last day in the device's zone, %i hours from UTC", (hours, days) => {
+    const entitlement = { ...PREMIUM, premium: false, expiresAt: '2027-01-05T03:00:00.000Z' };
+    const after = catchUp(
+      recordsOf([sessionOn('2027-01-03')], '2027-01-03', { entitlement }),
+      { ...momentOn(), utcOffsetMinutes: hours * 60 },
+      { faults: [], isPlanUnconfirmed: false },
+    );
+    expect(frozenDays(after)).toEqual(days);
   });
 
   test('go oldest first, each from its own month', () => {

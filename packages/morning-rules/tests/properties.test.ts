@@ -47,9 +47,12 @@ test('streaks agree with counting back day by day', () => {
         return frozen.includes(day) ? runTo(day - 1) : 0;
       };
       const records = recordsOf(sessions, null, { freezes: frozen.map(dayAt).map(freezeOn) });
+      const runs = Array.from({ length: today + 1 }, (_, day) => runTo(day));
+      const ended = runs.filter((_, day) => day + 1 < today && runs[day + 1] === 0);
       expect(streaksOf(records, momentOn(dayAt(today)))).toEqual({
         current: runTo(counts(sessions, today) ? today : today - 1),
-        longest: Math.max(...Array.from({ length: today + 1 }, (_, day) => runTo(day))),
+        longest: Math.max(...runs),
+        longestEarlier: Math.max(0, ...ended),
       });
     },
   );

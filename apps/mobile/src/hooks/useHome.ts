@@ -1,26 +1,24 @@
 /** What Home shows and does. */
 
 import {
-  freezeNews,
   isCompleted,
   lastSevenDays,
-  streaksOf,
+  streakNews,
   weekProgress,
   type DaySummary,
-  type FreezeNews,
   type SessionLength,
+  type StreakNews,
   type WeekProgress,
 } from '@morning/rules';
 import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useRecordStore } from '../store/recordStore';
 import { startSession } from '../store/sessionActions';
 import { useDayRecords, useMoment, useSetting } from './useRecords';
 
 interface Progress {
   hasCompleted: boolean;
   hasActivities: boolean;
-  streak: number;
-  isStreakBroken: boolean;
-  news: FreezeNews | null;
   week: WeekProgress;
   days: DaySummary[];
 }
@@ -35,21 +33,30 @@ export function useProgress(): Progress {
   const records = useDayRecords();
   const moment = useMoment();
   const goal = useSetting('weeklyGoal');
-  // Until then a freeze may yet save the streak.
-  const isChecked = useSetting('lastStreakCheckDate') === moment.today;
-  return useMemo(() => {
-    const hasCompleted = records.sessions.some(isCompleted);
-    const { current, longest } = streaksOf(records, moment);
-    return {
-      hasCompleted,
+  return useMemo(
+    () => ({
+      hasCompleted: records.sessions.some(isCompleted),
       hasActivities: records.sessions.some(({ activities }) => activities.length > 0),
-      streak: current,
-      isStreakBroken: isChecked && current === 0 && longest > 0,
-      news: freezeNews(records, moment),
       week: weekProgress(records, goal, moment),
       days: lastSevenDays(records, moment),
-    };
-  }, [records, moment, goal, isChecked]);
+    }),
+    [records, moment, goal],
+  );
+}
+
+export function useStreakNews(): StreakNews {
+  const records = useDayRecords();
+  const moment = useMoment();
+  const bestStreak = useSetting('bestStreak');
+  const lastStreakCheckDate = useSetting('lastStreakCheckDate');
+  // Without the time of its check, which changes at every launch.
+  const entitlement = useRecordStore(
+    useShallow((state) => state.entitlement && { ...state.entitlement, checkedAt: null }),
+  );
+  return useMemo(
+    () => streakNews({ ...records, bestStreak, lastStreakCheckDate, entitlement }, moment),
+    [records, bestStreak, lastStreakCheckDate, entitlement, moment],
+  );
 }
 
 export function useNextSession(): NextSession {

@@ -1,7 +1,7 @@
 /** What the Session screen shows and does. */
 
-import { deadlineOf, remainingMs, type Session } from '@morning/rules';
-import { useEffect, useState } from 'react';
+import { deadlineOf, remainingMs, streakDayAtStake, type Session } from '@morning/rules';
+import { useEffect, useMemo, useState } from 'react';
 import { now } from '../services/clock/clock';
 import { onForeground } from '../services/device/foreground';
 import { keepScreenAwake } from '../services/device/keepAwake';
@@ -10,7 +10,8 @@ import { checkDeadline } from '../store/clockActions';
 import { endSessionEarly } from '../store/sessionActions';
 import { setSoundMuted, useIsSoundHalted } from '../store/soundStore';
 import { timeText } from '../text/dates';
-import { useMoment, useSetting } from './useRecords';
+import { stakeText } from '../text/streak';
+import { useDayRecords, useMoment, useSetting, useToday } from './useRecords';
 
 interface RunningSession {
   session: Session;
@@ -59,6 +60,13 @@ export function useTimeLeft(session: Session, stepMs: number): number {
     };
   }, [session, stepMs]);
   return steps * stepMs;
+}
+
+/** What reaching zero means for the streak, as a sentence. */
+export function useStake({ localDate }: Session): string {
+  const records = useDayRecords();
+  const streakDay = useMemo(() => streakDayAtStake(records, localDate), [records, localDate]);
+  return stakeText(streakDay, localDate, useToday());
 }
 
 export function useSoundControl(session: Session): SoundControl {

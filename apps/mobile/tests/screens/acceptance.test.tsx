@@ -73,9 +73,10 @@ test('6. Freeze applied', async () => {
   await open({ sessions: runEnding(TODAY, 4), premium: true });
   await relaunch(2 * DAY);
   expectStreaks(4, 4);
-  expectText('A freeze covered Thursday, 7 January.');
+  const line = 'A freeze covered Thursday, 7 January. A full session today makes it 5.';
+  expectText(line);
   await relaunch();
-  expectText('A freeze covered Thursday, 7 January.');
+  expectText(line);
   await goTo('Settings');
   expectText('Freezes left this month: 1');
 });
@@ -90,6 +91,7 @@ test('7. Freezes exhausted', async () => {
   await open({ sessions: runEnding(TODAY, 4), premium: true, freezes });
   await relaunch(2 * DAY);
   expectStreaks(0, 4);
+  expectText(/^There was no freeze left for Thursday, 7 January\./);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DAY, MINUTE, runEnding, sessionOn, TODAY } from '../../../../testing/histories';
 import {
+  choose,
   completeMorning,
   control,
   expectNoText,
@@ -14,6 +15,7 @@ import {
   start,
   tap,
   tick,
+  wait,
 } from '../support/phone';
 
 const GENTLE_LINE = 'A new streak starts with your next morning.';
@@ -87,10 +89,14 @@ test('freezes that could not save the streak say which day had none left', async
   await open({ sessions: runEnding('2027-01-30', 4), premium: true }, '2027-01-30T08:00Z');
   await relaunch(6 * DAY);
   expectStreaks(0, 4);
-  expectText(
+  const news =
     'Freezes covered Sunday 31 January, Monday 1 February and Tuesday 2 February. ' +
-      'There was no freeze left for Wednesday 3 February.',
-  );
+    'There was no freeze left for Wednesday 3 February.';
+  expectText(`${news} ${GENTLE_LINE}`);
+  await completeMorning();
+  await relaunch();
+  expectStreaks(1, 4);
+  expectText(news);
 });
 
 test('a broken streak gets one gentle line until the next completed morning', async () => {
@@ -100,4 +106,64 @@ test('a broken streak gets one gentle line until the next completed morning', as
   expectText(GENTLE_LINE);
   await completeMorning();
   expectNoText(GENTLE_LINE);
+});
+
+test('the streak card says what today means, and has no line with nothing to say', async () => {
+  const line = () => screen.queryByTestId('streak-line');
+  await open();
+  expect(line()).toBeNull();
+  await completeMorning();
+  expect(line()).toBeNull();
+  await relaunch(2 * DAY);
+  await completeMorning();
+  await relaunch(DAY);
+  expectText('A full session today makes it 2.');
+  await completeMorning();
+  await relaunch();
+  expectText('Your longest streak yet.');
+  await relaunch(DAY);
+  await completeMorning();
+  expect(line()).toBeNull();
+});
+
+test('End early names the stake, and the chart keeps the attempt', async () => {
+  await open({ sessions: runEnding('2027-01-05', 8) });
+  await start();
+  skip(57 * MINUTE);
+  await tap('End early');
+  expectText('3 minutes are left. Reach zero for day 9 of your streak.');
+  await tap('End session');
+  expectText('A full session today makes it 9.');
+  await relaunch(DAY);
+  expect(namesOf('day-column')).toContain('Wednesday, 6 January: ended early');
+});
+
+test("End early says when the session's day already counts", async () => {
+  await open({ sessions: runEnding(TODAY, 2) }, `${TODAY}T23:40Z`);
+  await start();
+  await tap('End early');
+  expectText('60 minutes are left. Today already counts towards your streak.');
+  skip(29 * MINUTE);
+  await wait(MINUTE);
+  expectText('30 minutes are left. Yesterday already counts towards your streak.');
+});
+
+test('an early end in its first minute is stored, and stays off Home', async () => {
+  await open();
+  await start();
+  await tap('End early');
+  await tap('End session');
+  expectNoText(/Ended early/);
+  expect(namesOf('day-column')).toContain('Wednesday, 6 January: 0 minutes');
+  await goTo('History');
+  expect(namesOf('session-row')).toEqual([expect.stringContaining('Ended early')]);
+});
+
+test('a length picked at night, with today done, holds for the next morning', async () => {
+  await open({ sessions: runEnding(TODAY, 2) }, `${TODAY}T22:00Z`);
+  await choose('90 min');
+  skip(8 * 60 * MINUTE);
+  await wait(MINUTE);
+  await tap('Start');
+  expectText('90:00');
 });

@@ -14,8 +14,19 @@ interface FigureProps {
   children?: ReactNode;
 }
 
-export function Figures({ children }: Pick<FigureProps, 'children'>): ReactElement {
-  return <Card style={[layout.wrap, styles.card]}>{children}</Card>;
+interface FiguresProps {
+  children: ReactNode;
+  /** A line under the numbers. */
+  footnote?: ReactNode;
+}
+
+export function Figures({ children, footnote }: FiguresProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={layout.wrap}>{children}</View>
+      {footnote}
+    </Card>
+  );
 }
 
 export function Figure({ label, value, spoken, children }: FigureProps): ReactElement {

@@ -7,6 +7,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  snugRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   /** Two ends of a line, which fall onto two lines when large text needs the room. */
   spread: {

@@ -1,19 +1,26 @@
 /** The last seven days: a bar of minutes for each, over a row of dots for each activity. */
 
-import { ACTIVITIES, barFill, type Activity, type DaySummary } from '@morning/rules';
+import { ACTIVITIES, barFill, type Activity, type DayState, type DaySummary } from '@morning/rules';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
+import type { Tone } from '../../constants/theme';
 import { useToday } from '../../hooks/useRecords';
 import { useTheme } from '../../hooks/useTheme';
 import { dateText } from '../../text/dates';
 import { AppText } from '../common/AppText';
 import { DayCell } from '../common/DayCell';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { layout } from '../common/layout';
 
 const BAR = { width: 20, tallest: 66, empty: 4 };
 const ROW_HEIGHT = 26;
+
+/** The days that have a mark in place of a bar. */
+const MARKS: Partial<Record<DayState, { spoken: string; icon: IconName; tone: Tone }>> = {
+  frozen: { spoken: 'frozen', icon: 'snowflake', tone: 'accent' },
+  partial: { spoken: 'ended early', icon: 'circle-half-full', tone: 'muted' },
+};
 
 interface SevenDayChartProps {
   days: readonly DaySummary[];
@@ -33,17 +40,18 @@ function DayColumn({ summary, rows }: DayColumnProps): ReactElement {
   const theme = useTheme();
   const { day, state, minutes, activities } = summary;
   const isToday = day === useToday();
+  const mark = MARKS[state];
   const height = barFill(minutes) * BAR.tallest || BAR.empty;
   return (
     <DayCell
       testID="day-column"
       summary={summary}
-      outcome={state === 'frozen' ? 'frozen' : `${minutes} minutes`}
+      outcome={mark?.spoken ?? `${minutes} minutes`}
       style={styles.column}
     >
       {minutes > 0 && <ChartText>{minutes}</ChartText>}
-      {state === 'frozen' ? (
-        <Icon name="snowflake" size="sm" />
+      {mark ? (
+        <Icon name={mark.icon} size="sm" tone={mark.tone} />
       ) : (
         <Svg width={BAR.width} height={height}>
           <Rect

@@ -4,23 +4,25 @@ import type { WeekProgress } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useStreakNews } from '../../hooks/useHome';
 import { useSetting } from '../../hooks/useRecords';
 import { AppText } from '../common/AppText';
 import { Figure, Figures } from '../common/Figures';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
 import { ProgressBar } from '../common/ProgressBar';
+import { StreakLine } from './StreakLine';
 
 interface StreakCardProps {
-  streak: number;
   week: WeekProgress;
 }
 
-export function StreakCard({ streak, week: { days, goal, isMet } }: StreakCardProps): ReactElement {
+export function StreakCard({ week: { days, goal, isMet } }: StreakCardProps): ReactElement {
+  const news = useStreakNews();
   const progress = `${days} of ${goal}`;
   return (
-    <Figures>
-      <Figure label="Current streak" value={streak} />
+    <Figures footnote={<StreakLine news={news} />}>
+      <Figure label="Current streak" value={news.streak} />
       <Figure label="Best streak" value={useSetting('bestStreak')} />
       <Figure
         label="This week"

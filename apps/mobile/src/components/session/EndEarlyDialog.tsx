@@ -1,8 +1,8 @@
-/** Asks before ending a session, and says how little may be left. */
+/** Asks before ending a session, and says what is left and what is at stake. */
 
 import { MS_PER_MINUTE, type Session } from '@morning/rules';
 import type { ReactElement } from 'react';
-import { useTimeLeft } from '../../hooks/useRunningSession';
+import { useStake, useTimeLeft } from '../../hooks/useRunningSession';
 import { Dialog } from '../common/Dialog';
 
 interface EndEarlyDialogProps {
@@ -14,10 +14,11 @@ interface EndEarlyDialogProps {
 export function EndEarlyDialog({ session, onEnd, onCancel }: EndEarlyDialogProps): ReactElement {
   const minutes = Math.round(useTimeLeft(session, 1000) / MS_PER_MINUTE);
   const left = ['Less than a minute is', '1 minute is'][minutes] ?? `${minutes} minutes are`;
+  const stake = useStake(session);
   return (
     <Dialog
       title="End early?"
-      message={`${left} left. A morning counts towards your streak when it reaches zero.`}
+      message={`${left} left. ${stake}`}
       cancel={{ title: 'Keep going', onPress: onCancel }}
       destroy={{ title: 'End session', onPress: onEnd }}
     />

@@ -11,7 +11,6 @@ import { ReadNotices } from '../../components/home/ReadNotices';
 import { SevenDayChart } from '../../components/home/SevenDayChart';
 import { StartCard } from '../../components/home/StartCard';
 import { StreakCard } from '../../components/home/StreakCard';
-import { StreakNote } from '../../components/home/StreakNote';
 import { TodayCard } from '../../components/home/TodayCard';
 import { spacing } from '../../constants/theme';
 import { useProgress } from '../../hooks/useHome';
@@ -19,10 +18,12 @@ import { useToday } from '../../hooks/useRecords';
 import { dateText } from '../../text/dates';
 
 export function HomeScreen(): ReactElement {
-  const { hasCompleted, hasActivities, streak, isStreakBroken, news, week, days } = useProgress();
+  const { hasCompleted, hasActivities, week, days } = useProgress();
   const today = useToday();
   const summary = days.find(({ day }) => day === today);
   const isDone = summary?.state === 'complete';
+  // The key lets it keep the chosen length when midnight moves it to the top.
+  const startCard = <StartCard key="start" isMainAction={!isDone} />;
   return (
     <Screen hasGradient>
       <Page>
@@ -34,10 +35,9 @@ export function HomeScreen(): ReactElement {
           </AppText>
         )}
         {summary?.session && <TodayCard {...summary} session={summary.session} />}
-        {!isDone && <StartCard isMainAction />}
+        {!isDone && startCard}
         <ReadNotices />
-        <StreakNote news={news} isBroken={isStreakBroken} />
-        <StreakCard streak={streak} week={week} />
+        <StreakCard week={week} />
         <Card>
           <Heading>Last 7 days</Heading>
           {!hasCompleted && (
@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
           )}
           <SevenDayChart days={days} hasActivities={hasActivities} />
         </Card>
-        {isDone && <StartCard isMainAction={false} />}
+        {isDone && startCard}
       </Page>
     </Screen>
   );

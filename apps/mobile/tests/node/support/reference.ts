@@ -34,8 +34,7 @@ export function expectedAtLaunch(values: Map<string, string>, now: number, today
   );
   const runningDay = sessions.find((each) => each.status === 'running' && !isDue(each))?.localDate;
   const counted = new Set(completed.map(({ localDate }) => localDate));
-  const earlierDays = sessions.map(({ localDate }) => localDate).filter((day) => day < today);
-  const checkedFrom = [settings.lastStreakCheckDate ?? today, ...earlierDays].sort().at(-1)!;
+  const checkedFrom = settings.lastStreakCheckDate ?? today;
   const begunDays = completed
     .filter(({ startedAt }) => Date.parse(startedAt) <= now)
     .map(({ localDate }) => localDate);
