@@ -148,7 +148,7 @@ test('12. Milestone reached', async ({ app, page }) => {
   await app.open({ sessions: runEnding(YESTERDAY, 1, { plannedMinutes: 45 }) });
   await app.completeMorning(45);
   await expect(app.text('Milestone reached: 1 hour')).toBeVisible();
-  await expect(app.text('Saved: Calm')).toBeVisible();
+  await expect(app.text('Morning saved')).toBeVisible();
   await app.goTo('Milestones');
   await expect(page.getByLabel('1 hour: Reached 6 Jan 2027', { exact: true })).toBeVisible();
   await expect(page.getByLabel('5 hours: Locked, 3 h 30 min to go', { exact: true })).toBeVisible();

@@ -90,7 +90,7 @@ test('a check-in can be made by keyboard alone', async ({ app, page }) => {
   await app.tabTo(app.button('Save'));
   await page.keyboard.press('Enter');
 
-  await expect(app.text('Saved: Focused · Read')).toBeVisible();
+  await expect(app.button(/^Today is done.*Focused, Read$/)).toBeVisible();
   await app.goTo('History');
   await expect(app.rows).toContainText('No mouse today');
 });

@@ -45,7 +45,7 @@ test('a covered tab is out of reach of the keyboard and screen readers', async (
 });
 
 test('a new theme reaches the tabs, the screens over them and the toasts', async ({ app }) => {
-  const [text, card] = ['rgb(240, 241, 250)', 'rgb(26, 30, 58)'];
+  const [text, raised] = ['rgb(240, 241, 250)', 'rgb(46, 51, 88)'];
   await app.open({ premium: true });
   await app.goTo('Settings');
   await app.radio('Midnight').tap();
@@ -56,7 +56,7 @@ test('a new theme reaches the tabs, the screens over them and the toasts', async
   await expect(app.timer).toHaveCSS('color', text);
   await app.runOut();
   await app.button('Skip').tap();
-  await expect(app.text('Morning saved').locator('..')).toHaveCSS('background-color', card);
+  await expect(app.text('Morning saved').locator('..')).toHaveCSS('background-color', raised);
 });
 
 test('the toggle tells of a pause from outside, and a tap brings the sound back', async ({

@@ -7,7 +7,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppFrame } from './components/common/AppFrame';
 import { FailurePage } from './components/common/FailurePage';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
-import { ToastHost } from './components/common/ToastHost';
 import { useLaunch } from './hooks/useLaunch';
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -40,7 +39,6 @@ export function App(): ReactElement | null {
                 onRetry={retry}
               />
             )}
-            <ToastHost />
           </ErrorBoundary>
         </AppFrame>
       </SafeAreaProvider>

@@ -17,6 +17,7 @@ export const fontFamily = {
 export const MIN_TARGET = 44;
 export const COLUMN_WIDTH = 480;
 export const SCRIM = 'rgba(0, 0, 0, 0.5)';
+export const SHADOW = '0 4px 12px rgba(0, 0, 0, 0.35)';
 
 /** An activity's colour is for marks, never for words. */
 export interface Palette extends Record<ActivityId, string> {

@@ -39,7 +39,9 @@ export function usePaywall(wanted: WantedChoice | undefined): Paywall {
     void refreshEntitlement();
     purchaseService
       .getOfferings()
-      .then(setOfferings, () => showToasts("Couldn't reach the store. Please try again later."));
+      .then(setOfferings, () =>
+        showToasts({ kind: 'problem', text: "Couldn't reach the store. Please try again later." }),
+      );
   }, []);
 
   // A slow purchase can outlast the Paywall that began it: whichever is open then is finished.

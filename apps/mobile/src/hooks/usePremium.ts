@@ -15,11 +15,8 @@ interface Premium {
 }
 
 function manage(): void {
-  purchaseService
-    .openManagement()
-    .catch(() =>
-      showToasts("Couldn't open the app store. Subscriptions are managed there, on your phone."),
-    );
+  const text = "Couldn't open the app store. Subscriptions are managed there, on your phone.";
+  purchaseService.openManagement().catch(() => showToasts({ kind: 'problem', text }));
 }
 
 export function usePremium(): Premium {

@@ -4,7 +4,6 @@ import { findSession, streaksOf, withoutSession, type Session } from '@morning/r
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { deleteSession } from '../store/sessionActions';
-import { clearToasts } from '../store/toastStore';
 import { useLeave } from './useLeave';
 import { useDayRecords, useMoment, useSessions } from './useRecords';
 
@@ -16,11 +15,7 @@ interface Deletion {
 
 export function useOpenSession(): (session: Session) => void {
   const navigation = useNavigation();
-  return ({ id }) => {
-    // A toast about something else would lie over the note.
-    clearToasts();
-    navigation.navigate('SessionDetail', { id });
-  };
+  return ({ id }) => navigation.navigate('SessionDetail', { id });
 }
 
 /** Holds on to the session once it is deleted, so that its screen does not go blank as it leaves. */

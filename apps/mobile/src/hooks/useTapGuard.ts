@@ -5,46 +5,77 @@ import { Platform, type ViewProps } from 'react-native';
 
 const DOUBLE_TAP_MS = 350;
 const SAME_SPOT = 24;
+const IS_WEB = Platform.OS === 'web';
 
-interface Tap {
+interface TouchEvent {
   timeStamp: number;
   /** A press by keyboard or screen reader has no position. Only phones give `timestamp`. */
   nativeEvent?: { pageX?: number; pageY?: number; timestamp?: number };
   stopPropagation(): void;
 }
 
-type TouchProps = Pick<ViewProps, 'onPointerDown' | 'onTouchStart'>;
-
-let lastTap: { control: string; x: number; y: number; at: number } | undefined;
-
-/** The props that tell of a finger, or a mouse, going down on a view. */
-export function onTouchDown(listener: (tap: Tap) => void): TouchProps {
-  return Platform.OS === 'web' ? { onPointerDown: listener } : { onTouchStart: listener };
+interface Contact {
+  x: number;
+  y: number;
+  at: number;
 }
 
-/** Gives the test of whether a tap on this control counts. */
-export function useTapGuard(): (tap?: Tap) => boolean {
+type TouchProps = Pick<ViewProps, 'onPointerDown' | 'onPointerUp' | 'onTouchStart' | 'onTouchEnd'>;
+
+/** Where and when the last tap that counted was lifted. */
+let lastTap: (Contact & { control: string }) | undefined;
+// Shared, since a browser gives a tap to whichever control is under the finger when it lifts.
+let fingerDown: Contact | undefined;
+
+function contactOf(event?: TouchEvent): Contact | undefined {
+  // The event's own time, since drawing the first tap's result can hold up the second.
+  const { pageX: x, pageY: y, timestamp: at = event?.timeStamp ?? 0 } = event?.nativeEvent ?? {};
+  return x && y ? { x, y, at } : undefined;
+}
+
+function isStray(control: string, down: Contact | undefined): boolean {
+  if (!down || !lastTap || lastTap.control === control) return false;
+  return (
+    down.at - lastTap.at <= DOUBLE_TAP_MS &&
+    Math.hypot(down.x - lastTap.x, down.y - lastTap.y) <= SAME_SPOT
+  );
+}
+
+function beginTap(event: TouchEvent): void {
+  fingerDown = contactOf(event);
+}
+
+/** Gives whether the tap counts. */
+function endTap(control: string, event?: TouchEvent): boolean {
+  const lift = contactOf(event);
+  const counts = !lift || !isStray(control, fingerDown ?? lift);
+  fingerDown = undefined;
+  if (lift && counts) lastTap = { ...lift, control };
+  return counts;
+}
+
+/** The props that tell of a finger, or a mouse, going down on a view. */
+export function onTouchDown(listener: (event: TouchEvent) => void): TouchProps {
+  return IS_WEB ? { onPointerDown: listener } : { onTouchStart: listener };
+}
+
+export function useTapGuard(): { touchProps: TouchProps; counts: (press?: TouchEvent) => boolean } {
   const control = useId();
-  return (tap) => {
-    // The event's own time, since drawing the first tap's result can hold up the second.
-    const { pageX: x, pageY: y, timestamp: at = tap?.timeStamp ?? 0 } = tap?.nativeEvent ?? {};
-    if (!x || !y) return true;
-    const isStray =
-      lastTap !== undefined &&
-      lastTap.control !== control &&
-      at - lastTap.at <= DOUBLE_TAP_MS &&
-      Math.hypot(x - lastTap.x, y - lastTap.y) <= SAME_SPOT;
-    if (!isStray) lastTap = { control, x, y, at };
-    return !isStray;
-  };
+  return { touchProps: onTouchDown(beginTap), counts: (press) => endTap(control, press) };
 }
 
 /** The same guard for a text box or a switch, which acts without saying where it was tapped. */
 export function useInputTapGuard(): { touchProps: TouchProps; didTapCount: () => boolean } {
-  const counts = useTapGuard();
+  const control = useId();
   const wasStray = useRef(false);
   return {
-    touchProps: onTouchDown((tap) => (wasStray.current = !counts(tap))),
+    touchProps: {
+      ...onTouchDown((event) => {
+        beginTap(event);
+        wasStray.current = isStray(control, fingerDown);
+      }),
+      [IS_WEB ? 'onPointerUp' : 'onTouchEnd']: (event: TouchEvent) => endTap(control, event),
+    },
     didTapCount: () => {
       const didCount = !wasStray.current;
       wasStray.current = false;

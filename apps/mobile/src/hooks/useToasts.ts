@@ -1,7 +1,9 @@
-/** The toasts that are showing. */
+/** The toasts that are showing, and clearing them once the user has moved on. */
 
-import { useToastStore } from '../store/toastStore';
+import { useToastStore, type Toast } from '../store/toastStore';
 
-export function useToasts(): string[] {
-  return useToastStore((state) => state.messages);
+export { clearToasts, type Toast } from '../store/toastStore';
+
+export function useToasts(): Toast[] {
+  return useToastStore((state) => state.toasts);
 }

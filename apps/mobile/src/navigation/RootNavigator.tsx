@@ -9,6 +9,7 @@ import { useLeadingScreen } from '../hooks/useRecords';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useInterruptedEdit } from '../hooks/useSessionEdit';
 import { useTheme } from '../hooks/useTheme';
+import { clearToasts } from '../hooks/useToasts';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { SessionDetailScreen } from '../screens/history/SessionDetailScreen';
 import { SessionEditScreen } from '../screens/history/SessionEditScreen';
@@ -41,6 +42,8 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        // Android's Back and a swipe leave a screen with no tap to clear its toasts.
+        screenListeners={{ beforeRemove: clearToasts }}
         screenOptions={{
           headerShown: false,
           // Without it a stack screen does not scroll on the web.

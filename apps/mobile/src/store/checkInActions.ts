@@ -6,12 +6,18 @@ import {
   withoutSession,
   withSession,
   type LogEdit,
+  type MilestoneAward,
 } from '@morning/rules';
 import { now } from '../services/clock/clock';
 import { milestoneFeedback, tapFeedback } from '../services/haptics/haptics';
-import { activitiesText, countText, joinParts, moodText } from '../text/wording';
+import { countText } from '../text/wording';
 import { changeRecords } from './persistence';
 import { selectCheckIn, useRecordStore } from './recordStore';
+import type { Toast } from './toastStore';
+
+function milestoneToast({ hours }: MilestoneAward): Toast {
+  return { kind: 'milestone', text: `Milestone reached: ${countText(hours, 'hour')}` };
+}
 
 export function editCheckIn(edit: LogEdit): void {
   changeRecords(({ checkIns: [draft, ...others] }) =>
@@ -24,15 +30,13 @@ export function closeCheckIn(id: string, how: 'save' | 'skip'): void {
   const draft = selectCheckIn(state);
   if (draft?.id !== id) return;
   const session = withLog(draft, { ...draft, mood: how === 'save' ? draft.mood : null }, now());
-  const logged = joinParts([moodText(session), activitiesText(session.activities)]);
   const awards = awardsReachedBy(session, state.awards);
   changeRecords(
     ({ sessions, checkIns }) => ({
       sessions: withSession(sessions, session),
       checkIns: withoutSession(checkIns, id),
     }),
-    logged ? `Saved: ${logged}` : 'Morning saved',
-    ...awards.map(({ hours }) => `Milestone reached: ${countText(hours, 'hour')}`),
+    [{ kind: 'done', text: 'Morning saved' }, ...awards.map(milestoneToast)],
   );
   if (awards.length > 0) milestoneFeedback();
   else tapFeedback();

@@ -10,11 +10,13 @@ import {
 } from '@morning/rules';
 import { now } from '../services/clock/clock';
 import { tapFeedback } from '../services/haptics/haptics';
-import { changeRecords } from './persistence';
+import { changeRecords, withdrawConfirmation } from './persistence';
 import { useRecordStore } from './recordStore';
 
 /** An edit exists only while it differs from its session. */
 export function changeEdit(id: string, change: LogEdit): void {
+  // An earlier save that is stored late must not seem to speak of this edit.
+  withdrawConfirmation();
   changeRecords(({ sessions, edits }) => {
     const saved = findSession(sessions, id);
     if (!saved) return {};
@@ -33,7 +35,7 @@ export function saveEdit(id: string): void {
       sessions: withSession(sessions, withLog(edit, edit, now())),
       edits: withoutSession(edits, id),
     }),
-    'Changes saved',
+    [{ kind: 'done', text: 'Changes saved' }],
   );
   tapFeedback();
 }

@@ -1,17 +1,18 @@
 /** The one way to change records: in memory at once, and then in storage. */
 
 import type { Records } from '@morning/rules';
-import { eraseKeys, NewerFormatError } from '../services/storage/keyAccess';
+import { eraseAllBut, finishDeletion } from '../services/storage/deletion';
+import { NewerFormatError } from '../services/storage/keyAccess';
 import { DELETING_KEY } from '../services/storage/keys';
 import { readTexts, recordsFrom } from '../services/storage/readRecords';
 import { writeOf, writesSince } from '../services/storage/recordWrites';
 import { WriteQueue, type Write } from '../services/storage/writeQueue';
 import { NO_RECORDS, useRecordStore } from './recordStore';
-import { showToasts } from './toastStore';
+import { showToasts, type Toast } from './toastStore';
 
 const { getState, setState } = useRecordStore;
 
-let toastsOnceSaved: string[] = [];
+let toastsOnceSaved: Toast[] = [];
 
 const queue = new WriteQueue((outcome) => {
   setState({ isWriteFailing: outcome === 'failing' });
@@ -22,19 +23,29 @@ const erasure: Write = {
   key: DELETING_KEY,
   turn: -1,
   canMakeRoom: true,
-  // It may have needed several tries, and must not cost what was recorded between them.
-  run: () => eraseKeys().then(() => queue.add(writesSince(NO_RECORDS, getState))),
+  // It may need several tries, and must not cost what is recorded between them.
+  async run() {
+    await eraseAllBut(getState().sessions.map(({ id }) => id));
+    for (const write of writesSince(NO_RECORDS, getState)) await write.run();
+    await finishDeletion();
+  },
 };
+
+/** Drops the word that a change is saved, if it is still waiting. A milestone's toast stays owed. */
+export function withdrawConfirmation(): void {
+  toastsOnceSaved = toastsOnceSaved.filter(({ kind }) => kind === 'milestone');
+}
 
 /** The toasts show once the change is stored. */
 export function changeRecords(
   change: (records: Records) => Partial<Records>,
-  ...toasts: string[]
+  toasts: Toast[] = [],
 ): void {
   const before = getState();
   if (before.phase === 'newerFormat') return;
   setState(change);
-  if (toasts.length > 0) toastsOnceSaved = toasts;
+  if (toasts.length > 0) withdrawConfirmation();
+  toastsOnceSaved.unshift(...toasts);
   queue.add(writesSince(before, getState));
 }
 
@@ -44,7 +55,7 @@ export function retryWrites(): void {
 
 export function eraseRecords(): void {
   setState(({ entitlement }) => ({ ...NO_RECORDS, entitlement, faults: [] }));
-  toastsOnceSaved = ['All data deleted'];
+  toastsOnceSaved = [{ kind: 'done', text: 'All data deleted' }];
   queue.add([erasure]);
 }
 
@@ -62,15 +73,17 @@ export async function loadRecords(): Promise<boolean> {
   await queue.flush();
   if (!queue.isEmpty) return false;
   const before = getState();
+  const isLaunch = before.phase !== 'ready';
   try {
     const texts = await readTexts();
     if (writesSince(before, getState).length > 0) return false;
     setState(recordsFrom(texts));
     // After launch the mark can only be another browser tab's, which finishes by itself.
-    if (before.phase !== 'ready' && texts.has(DELETING_KEY)) queue.add([erasure]);
+    if (isLaunch && texts.has(DELETING_KEY)) queue.add([erasure]);
     return true;
   } catch (error) {
-    setState({ phase: error instanceof NewerFormatError ? 'newerFormat' : 'unreadable' });
+    if (error instanceof NewerFormatError) setState({ phase: 'newerFormat' });
+    else if (isLaunch) setState({ phase: 'unreadable' });
     return false;
   }
 }

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { now } from '../services/clock/clock';
 import { purchaseService } from '../services/purchases/purchaseService';
 import { changeRecords } from './persistence';
-import { clearToasts, showToasts } from './toastStore';
+import { showToasts } from './toastStore';
 
 /** The plan to buy, or a restore. */
 type Transaction = PlanId | 'restore';
@@ -43,11 +43,10 @@ function outcomeText(transaction: Transaction, reply: Entitlement | null): strin
 export async function transact(transaction: Transaction): Promise<void> {
   if (usePurchaseStore.getState().busyWith) return;
   usePurchaseStore.setState({ busyWith: transaction });
-  clearToasts();
   const call =
     transaction === 'restore' ? purchaseService.restore() : purchaseService.purchase(transaction);
   const reply = await call.catch(() => null);
   if (reply) cache(reply);
   usePurchaseStore.setState({ busyWith: null, ...(reply && { lastReply: reply }) });
-  showToasts(outcomeText(transaction, reply));
+  showToasts({ kind: reply?.premium ? 'done' : 'problem', text: outcomeText(transaction, reply) });
 }

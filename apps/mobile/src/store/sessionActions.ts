@@ -14,7 +14,6 @@ import { tapFeedback } from '../services/haptics/haptics';
 import { catchUpWithClock } from './clockActions';
 import { changeRecords } from './persistence';
 import { selectRunning, selectSettings, useRecordStore } from './recordStore';
-import { clearToasts } from './toastStore';
 
 function keepSession(session: Session): void {
   changeRecords(({ sessions }) => ({ sessions: withSession(sessions, session) }));
@@ -26,7 +25,6 @@ export function startSession(plannedMinutes: SessionLength): void {
   const moment = currentMoment();
   if (moment.today !== state.moment.today) catchUpWithClock();
   const { soundId } = selectSettings(state);
-  clearToasts();
   tapFeedback();
   keepSession(newSession({ id: uniqueId(), plannedMinutes, soundId }, moment));
 }
@@ -46,6 +44,6 @@ export function deleteSession(id: string): void {
       sessions: withoutSession(sessions, id),
       edits: withoutSession(edits, id),
     }),
-    'Session deleted',
+    [{ kind: 'done', text: 'Session deleted' }],
   );
 }

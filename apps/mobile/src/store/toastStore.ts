@@ -4,18 +4,23 @@ import { create } from 'zustand';
 
 const TOAST_MS = 6000;
 
-export const useToastStore = create<{ messages: string[] }>(() => ({ messages: [] }));
+export interface Toast {
+  kind: 'done' | 'milestone' | 'problem';
+  text: string;
+}
+
+export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function clearToasts(): void {
   clearTimeout(timer);
-  useToastStore.setState({ messages: [] });
+  if (useToastStore.getState().toasts.length > 0) useToastStore.setState({ toasts: [] });
 }
 
 /** Replaces whatever is showing. */
-export function showToasts(...messages: string[]): void {
+export function showToasts(...toasts: Toast[]): void {
   clearTimeout(timer);
-  useToastStore.setState({ messages });
+  useToastStore.setState({ toasts });
   timer = setTimeout(clearToasts, TOAST_MS);
 }

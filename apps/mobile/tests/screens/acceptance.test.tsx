@@ -145,7 +145,7 @@ test('11. Delete all data', async () => {
 test('12. Milestone reached', async () => {
   await open({ sessions: [sessionOn('2027-01-05', { plannedMinutes: 45 })] });
   await completeMorning(45);
-  expectText('Saved: Calm');
+  expectText('Morning saved');
   expectText('Milestone reached: 1 hour');
   await goTo('Milestones');
   expectText('Reached 6 Jan 2027');

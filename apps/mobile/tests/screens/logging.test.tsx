@@ -27,7 +27,7 @@ test('a usual morning is three taps, and the next check-in starts blank', async 
   await choose('Calm');
   await tap('Same as last time: Stretched, Read');
   await tap('Save');
-  expectText('Saved: Calm · Stretched, Read');
+  expect(control('button', /^Today is done.*Calm, Stretched, Read$/)).toBeOnTheScreen();
   await runToZero();
   expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
 });
@@ -59,7 +59,7 @@ test('Same as last time adds ticks and removes none', async () => {
   await tick('Read');
   await tap('Same as last time: Stretched, Walked');
   await tap('Skip');
-  expectText('Saved: Stretched, Read, Walked');
+  expect(control('button', /^Today is done.*min, Stretched, Read, Walked$/)).toBeOnTheScreen();
 });
 
 test('each activity says when it was last done before this session', async () => {

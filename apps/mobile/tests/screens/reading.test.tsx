@@ -44,7 +44,7 @@ test('records stored in format 1 open whole and unchanged', async () => {
   await tap('End session');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thou');
   await tap('Save');
-  expectText('Saved: Energized');
+  expect(stored('sessions:2027-01')[1]).toMatchObject({ mood: 'energized', note: 'Half a thou' });
   expectStreaks(3, 3);
   expectText(/A freeze covered Friday/);
   expectNoText(/couldn't be read/);
@@ -157,7 +157,7 @@ test('storage that does not answer is left alone until a retry works', async () 
 
 describe('reading again', () => {
   async function openWithUnreadableAwards() {
-    await open({ awards: [] });
+    await open({ awards: [], sessions: FIVE_DAYS });
     phone.disk.unreadable.add('morning:awards');
     await relaunch();
   }
@@ -166,6 +166,15 @@ describe('reading again', () => {
     await tap(/^Sound/);
     await choose('No sound');
   }
+
+  test.each(['morning:format', JANUARY])('carries on from memory if %s now fails', async (key) => {
+    await openWithUnreadableAwards();
+    phone.disk.unreadable.add(key);
+    await tap('Try again');
+    expectStreaks(5, 5);
+    await completeMorning();
+    expect(stored('sessions:2027-01')).toHaveLength(6);
+  });
 
   test('keeps a change that could not be stored', async () => {
     await openWithUnreadableAwards();

@@ -99,7 +99,7 @@ test('a toast is queued for the screen reader, and a change of month is told', a
   await completeMorning();
   await goTo('Stats');
   await tap('Previous month');
-  const told = IS_IOS ? ['Saved: Calm', 'December 2026'] : ['Saved: Calm'];
+  const told = IS_IOS ? ['Morning saved', 'December 2026'] : ['Morning saved'];
   expect(announce.mock.calls).toEqual(told.map((text) => [text, { queue: true }]));
   expect(screen.UNSAFE_getAllByProps({ 'aria-live': 'polite' }).at(-1)!.type).toBe('View');
 });

@@ -1,17 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DAY, MINUTE, runEnding, sessionOn, TODAY } from '../../../../testing/histories';
+import { DAY, MINUTE, runEnding, TODAY } from '../../../../testing/histories';
 import {
   after,
   choose,
   completeMorning,
   control,
-  deleteAllData,
   deleteRow,
   editRow,
   expectNoText,
   expectStreaks,
   expectText,
+  fillDisk,
   goTo,
+  killAtWrite,
   open,
   phone,
   relaunch,
@@ -28,15 +29,6 @@ import {
 } from '../support/phone';
 
 const UNSAVED = /Couldn't save/;
-
-function killAtWrite(number: number) {
-  let writes = 0;
-  phone.disk.beforeWrite = () => ((writes += 1) === number ? 'kill' : 'ok');
-}
-
-function fillDisk() {
-  phone.disk.capacity = Buffer.byteLength([...phone.disk.values.values()].join(''));
-}
 
 test('a tick is one write and no read, and a running session neither', async () => {
   await open({ sessions: runEnding('2027-01-05', 90) });
@@ -62,31 +54,28 @@ test('ten years of full Japanese notes load whole, with no value near 2 MB', asy
 });
 
 test.each([
-  ['Save', 'Saved: Calm · Read', 'calm'],
-  ['Skip', 'Saved: Read', null],
-])(
-  '%s leaves Check-in while writes fail, and says "saved" once it is',
-  async (button, toast, mood) => {
-    await open();
-    phone.disk.beforeWrite = () => 'fail';
-    await runToZero();
-    await choose('Calm');
-    await tick('Read');
-    await tap(button);
-    expectStreaks(1, 1);
-    expectNoText(toast);
-    for (const tab of ['History', 'Stats', 'Milestones', 'Settings']) {
-      await goTo(tab);
-      expectText(UNSAVED);
-    }
-    phone.disk.beforeWrite = () => 'ok';
-    await tap('Try again');
-    expectText(toast);
-    expectNoText(UNSAVED);
-    expect(stored('sessions:2027-01')).toMatchObject([{ mood, activities: ['read'] }]);
-    expect(stored('checkIn')).toBeNull();
-  },
-);
+  ['Save', 'calm'],
+  ['Skip', null],
+])('%s leaves Check-in while writes fail, and says "saved" once it is', async (button, mood) => {
+  await open();
+  phone.disk.beforeWrite = () => 'fail';
+  await runToZero();
+  await choose('Calm');
+  await tick('Read');
+  await tap(button);
+  expectStreaks(1, 1);
+  expectNoText('Morning saved');
+  for (const tab of ['History', 'Stats', 'Milestones', 'Settings']) {
+    await goTo(tab);
+    expectText(UNSAVED);
+  }
+  phone.disk.beforeWrite = () => 'ok';
+  await tap('Try again');
+  expectText('Morning saved');
+  expectNoText(UNSAVED);
+  expect(stored('sessions:2027-01')).toMatchObject([{ mood, activities: ['read'] }]);
+  expect(stored('checkIn')).toBeNull();
+});
 
 test('a mood chosen after a failed Skip is stored by Try again', async () => {
   await open();
@@ -227,58 +216,4 @@ test('a repeated Delete session deletes one, and returns to History', async () =
   });
   await wait(1000);
   expect(rows()).toHaveLength(2);
-});
-
-describe('Delete all data', () => {
-  const SEED = { sessions: runEnding(TODAY, 45), premium: true, settings: { weeklyGoal: 2 } };
-
-  async function expectOnlyThePurchaseLeft() {
-    await relaunch();
-    expectStreaks(0, 0);
-    expectText('0 of 5');
-    expect([...phone.disk.values.keys()].sort()).toEqual(
-      ['entitlement', 'format', 'purchases', 'settings'].map((key) => `morning:${key}`),
-    );
-  }
-
-  test.each([2, 4, 6, 8])('cut short at write %i is finished by the next launch', async (at) => {
-    await open(SEED);
-    killAtWrite(at);
-    await deleteAllData();
-    expectNoText('All data deleted');
-    await expectOnlyThePurchaseLeft();
-  });
-
-  test('is finished only once, even if its mark could not be read', async () => {
-    await open(SEED);
-    killAtWrite(2);
-    await deleteAllData();
-    phone.disk.unreadable = new Set(['morning:deleting', 'morning:entitlement']);
-    await relaunch();
-    await completeMorning();
-    await tap('Try again');
-    expectStreaks(1, 1);
-  });
-
-  test('works on a full disk, and no waiting write brings anything back', async () => {
-    await open(SEED);
-    fillDisk();
-    await completeMorning();
-    await deleteAllData();
-    expectText('All data deleted');
-    await expectOnlyThePurchaseLeft();
-  });
-
-  test('that needs a second try spares a morning recorded meanwhile', async () => {
-    await open({ sessions: [sessionOn('2026-12-20')] });
-    phone.disk.beforeWrite = (key) => (key.endsWith('2026-12') ? 'fail' : 'ok');
-    await deleteAllData();
-    await completeMorning();
-    phone.disk.beforeWrite = () => 'ok';
-    await tap('Try again');
-    await relaunch();
-    await goTo('History');
-    expect(rows()).toHaveLength(1);
-    expect(rows()[0]).toHaveTextContent(/Calm/);
-  });
 });

@@ -150,3 +150,12 @@ export function expectStreaks(current: number, best: number) {
   expect(screen.getByLabelText(`Current streak: ${current}`)).toBeOnTheScreen();
   expect(screen.getByLabelText(`Best streak: ${best}`)).toBeOnTheScreen();
 }
+
+export function killAtWrite(number: number) {
+  let writes = 0;
+  phone.disk.beforeWrite = () => ((writes += 1) === number ? 'kill' : 'ok');
+}
+
+export function fillDisk() {
+  phone.disk.capacity = Buffer.byteLength([...phone.disk.values.values()].join(''));
+}

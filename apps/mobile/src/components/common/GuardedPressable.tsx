@@ -2,12 +2,19 @@
 
 import type { ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { useTapGuard } from '../../hooks/useTapGuard';
+import { clearToasts } from '../../hooks/useToasts';
 
 export function GuardedPressable({ onPress, ...rest }: PressableProps): ReactElement {
-  const counts = useTapGuard();
-  return <Pressable {...rest} onPress={(tap) => counts(tap) && onPress?.(tap)} />;
+  const { touchProps, counts } = useTapGuard();
+  function press(event: GestureResponderEvent): void {
+    if (!counts(event)) return;
+    // The user has moved on, and a toast must not seem to speak of what comes next.
+    clearToasts();
+    onPress?.(event);
+  }
+  return <Pressable {...rest} {...touchProps} onPress={press} />;
 }
 
 /** Room for a finger that keyboards and screen readers skip, as they have a control of their own. */

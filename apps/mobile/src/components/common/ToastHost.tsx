@@ -1,27 +1,39 @@
-/** Shows the toasts above the tab bar, without taking any touches. */
+/** Shows the toasts at the foot of its parent, without taking any touches. */
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, spacing } from '../../constants/theme';
+import { radius, SHADOW, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
-import { useToasts } from '../../hooks/useToasts';
+import { useToasts, type Toast } from '../../hooks/useToasts';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
 
-const ABOVE_TAB_BAR = 88;
+const ICONS: Record<Toast['kind'], IconName> = {
+  done: 'check',
+  milestone: 'medal',
+  problem: 'alert-circle-outline',
+};
+
+// A pale pill would glare in a dark room.
+const TONES = {
+  light: { ground: 'text', ink: 'card' },
+  dark: { ground: 'border', ink: 'text' },
+} as const;
 
 export function ToastHost(): ReactElement {
-  const messages = useToasts();
-  const { card, accent } = useTheme();
-  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
-  useAnnouncement(messages.join('. '));
+  const toasts = useToasts();
+  const theme = useTheme();
+  const { ground, ink } = TONES[theme.scheme];
+  useAnnouncement(toasts.map(({ text }) => text).join('. '));
   return (
-    <View role="status" style={[styles.host, { bottom }]}>
-      {messages.map((message) => (
-        <View key={message} style={[styles.toast, { backgroundColor: card, borderColor: accent }]}>
-          <AppText variant="label" centered>
-            {message}
+    <View role="status" style={styles.host}>
+      {toasts.map(({ kind, text }) => (
+        <View key={text} style={[layout.snugRow, styles.toast, { backgroundColor: theme[ground] }]}>
+          <Icon name={ICONS[kind]} size="sm" tone={ink} />
+          <AppText variant="label" tone={ink} maxFontSizeMultiplier={1.5} style={layout.shrink}>
+            {text}
           </AppText>
         </View>
       ))}
@@ -34,13 +46,17 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    bottom: spacing.md,
+    alignItems: 'center',
     gap: spacing.sm,
     pointerEvents: 'none',
   },
   toast: {
-    borderWidth: 1,
-    borderRadius: radius.lg,
+    maxWidth: '100%',
+    // A pill on one line, without cutting into words that take three.
+    borderRadius: 2 * radius.lg,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
+    boxShadow: SHADOW,
   },
 });

@@ -27,12 +27,14 @@ export function CheckInScreen(): ReactElement | null {
       ])}
     />
   );
+  const footer = (
+    <ActionBar main={{ title: 'Save', onPress: save }} other={{ title: 'Skip', onPress: skip }}>
+      {needsMood && <Notice message="A mood is needed to save. Choose one, or tap Skip." />}
+    </ActionBar>
+  );
   return (
-    <Screen key={draft.id}>
+    <Screen key={draft.id} footer={footer}>
       <LogForm title={title} session={draft} log={draft} onEdit={edit} />
-      <ActionBar main={{ title: 'Save', onPress: save }} other={{ title: 'Skip', onPress: skip }}>
-        {needsMood && <Notice message="A mood is needed to save. Choose one, or tap Skip." />}
-      </ActionBar>
     </Screen>
   );
 }

@@ -17,8 +17,14 @@ export function SessionEditScreen({
 }: StackScreenProps<StackRoutes, 'SessionEdit'>): ReactElement {
   const session = useStoredSession(route.params.id);
   const { unsaved, edit, save, cancel, question } = useSessionEdit(route.params.id);
+  const footer = (
+    <ActionBar
+      main={{ title: 'Save', onPress: save }}
+      other={{ title: 'Cancel', onPress: cancel }}
+    />
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <TopBar />
       {session && (
         <LogForm
@@ -29,10 +35,6 @@ export function SessionEditScreen({
           isEdit
         />
       )}
-      <ActionBar
-        main={{ title: 'Save', onPress: save }}
-        other={{ title: 'Cancel', onPress: cancel }}
-      />
       {question && (
         <Dialog
           title="Discard your changes?"

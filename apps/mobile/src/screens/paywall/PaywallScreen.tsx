@@ -20,8 +20,24 @@ export function PaywallScreen({ route }: StackScreenProps<StackRoutes, 'Paywall'
   const { status, isRestoring, restore } = usePremium();
   const leave = useLeave();
   const canBuy = choice.heldPlan !== 'lifetime';
+  const footer = (
+    <ActionBar
+      main={
+        canBuy
+          ? { title: 'Buy', onPress: buy, busy: choice.isBuying }
+          : { title: 'Done', onPress: leave }
+      }
+      other={{ title: 'Restore', onPress: restore, busy: isRestoring }}
+    >
+      {canBuy && effect && (
+        <AppText variant="smallLabel" centered maxFontSizeMultiplier={1.5}>
+          {effect}
+        </AppText>
+      )}
+    </ActionBar>
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <Page>
         <PageTitle
           title="Premium"
@@ -36,20 +52,6 @@ export function PaywallScreen({ route }: StackScreenProps<StackRoutes, 'Paywall'
           device.
         </AppText>
       </Page>
-      <ActionBar
-        main={
-          canBuy
-            ? { title: 'Buy', onPress: buy, busy: choice.isBuying }
-            : { title: 'Done', onPress: leave }
-        }
-        other={{ title: 'Restore', onPress: restore, busy: isRestoring }}
-      >
-        {canBuy && effect && (
-          <AppText variant="smallLabel" centered maxFontSizeMultiplier={1.5}>
-            {effect}
-          </AppText>
-        )}
-      </ActionBar>
     </Screen>
   );
 }

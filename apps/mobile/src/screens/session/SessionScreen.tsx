@@ -16,17 +16,25 @@ import { useRunningSession } from '../../hooks/useRunningSession';
 
 export function SessionScreen(): ReactElement | null {
   const running = useRunningSession();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const marginBottom = useSafeAreaInsets().bottom + spacing.lg;
   const [isAsking, setIsAsking] = useState(false);
   const ask = useCallback(() => setIsAsking(true), []);
   useAndroidBack(ask);
   if (!running) return null;
   const { session, endsAt, willChime, endEarly } = running;
+  const footer = (
+    <Button
+      title="End early"
+      variant="quiet"
+      onPress={ask}
+      style={[styles.end, { marginBottom }]}
+    />
+  );
 
   return (
     <Dimmer>
-      <Screen hasGradient>
-        <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <Screen hasGradient footer={footer}>
+        <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.centre}>
             <Countdown session={session} endsAt={endsAt} />
             <AppText role="heading" aria-level={1} tone="muted" centered style={styles.hint}>
@@ -38,7 +46,6 @@ export function SessionScreen(): ReactElement | null {
           <StaysDim>
             <SoundToggle session={session} />
           </StaysDim>
-          <Button title="End early" variant="quiet" onPress={ask} />
         </ScrollView>
       </Screen>
       {isAsking && (
@@ -51,5 +58,6 @@ export function SessionScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', padding: spacing.lg, gap: spacing.lg },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  end: { alignSelf: 'center' },
   hint: { maxWidth: 288 },
 });

@@ -12,7 +12,7 @@ export interface Decoded<Value> {
 const RECORD_START = /(?=\{"\w+":)/;
 const FLAT_RECORD = /^\{(?:[^"}]|"[^"\\]*(?:\\.[^"\\]*)*")*\}/;
 
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

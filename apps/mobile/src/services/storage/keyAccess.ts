@@ -45,6 +45,11 @@ export async function readText(key: string): Promise<KeyText> {
   return { key, text };
 }
 
+/** Those that have been loaded or written, and not yet removed. */
+export function knownKeys(): string[] {
+  return [...known].filter(([, state]) => state !== 'unavailable').map(([key]) => key);
+}
+
 /** Decodes a text, and from now on protects whatever part of it did not load. */
 export function openText<Value>(
   { key, text }: KeyText,
@@ -88,18 +93,13 @@ export async function writeValue(key: string, value: unknown): Promise<void> {
   }
 }
 
-export async function eraseKeys(): Promise<void> {
-  // A full store refuses the mark, and deleting is how it gets room.
-  await AsyncStorage.setItem(DELETING_KEY, 'true').catch(() => undefined);
-  // iOS no longer lists a key whose removal failed.
-  const keys = [...new Set([...(await listKeys()), ...known.keys()])].filter(
-    (key) => !survivesDeletion(key),
-  );
+export async function removeKeys(keys: readonly string[]): Promise<void> {
+  // Until it is gone each stays known, with nothing in it to protect.
+  for (const key of keys) known.set(key, 'whole');
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  for (const key of [...keys, DELETING_KEY]) {
+  for (const key of keys) {
     keysThatFailed.delete(key);
     known.delete(key);
   }
-  hasFormat = false;
-  await AsyncStorage.removeItem(DELETING_KEY);
+  hasFormat &&= !keys.includes(FORMAT_KEY);
 }

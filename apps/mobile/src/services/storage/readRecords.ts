@@ -2,8 +2,9 @@
 
 import { byNewest, type Month, type ReadFault, type Records, type Session } from '@morning/rules';
 import { decodeFields, decodeList, decodeOne, type Decoded } from './decode';
-import { listKeys, openText, readText, type KeyText } from './keyAccess';
-import { DELETING_KEY, keyOf, mainKeyOf, survivesDeletion } from './keys';
+import { withoutDeleted } from './deletion';
+import { knownKeys, listKeys, openText, readText, type KeyText } from './keyAccess';
+import { keyOf, mainKeyOf } from './keys';
 import { isAward, isEntitlement, isFreeze, settingSchemas } from './schemas';
 import { isSession } from './sessionGuard';
 
@@ -12,12 +13,14 @@ type StoredTexts = Map<string, KeyText[]>;
 
 const MONTH_IN_KEY = new RegExp(`^${keyOf('sessions', '(\\d{4}-(?:0[1-9]|1[0-2]))')}$`);
 
-/** Rejects only when nothing can safely be done: the format is newer, or cannot be told. */
+/** Rejects if the format is newer or cannot be told, or if a key that has loaded before fails. */
 export async function readTexts(): Promise<StoredTexts> {
-  const keys = await listKeys();
-  const wanted = keys.includes(DELETING_KEY) ? keys.filter(survivesDeletion) : keys;
+  const read = await Promise.all((await listKeys()).map(readText));
+  if (read.some(({ key, text }) => text === null && knownKeys().includes(key))) {
+    throw new Error('Storage gave less than memory holds');
+  }
   const texts: StoredTexts = new Map();
-  for (const text of await Promise.all(wanted.map(readText))) {
+  for (const text of withoutDeleted(read)) {
     const key = mainKeyOf(text.key);
     texts.set(key, [...(texts.get(key) ?? []), text]);
   }

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { runEnding, TODAY } from '../../../../testing/histories';
+import {
+  after,
+  completeMorning,
+  editRow,
+  expectNoText,
+  expectText,
+  goTo,
+  open,
+  phone,
+  tap,
+  tick,
+  wait,
+} from '../support/phone';
+import { goBack } from '../support/systemInput';
+
+async function saveAnEdit() {
+  await editRow();
+  await tick('Read');
+  await tap('Save');
+}
+
+test('a saved morning has a tick and its milestone a medal, for six seconds', async () => {
+  await open();
+  await completeMorning();
+  for (const [text, name] of [
+    ['Morning saved', 'check'],
+    ['Milestone reached: 1 hour', 'medal'],
+  ]) {
+    expectText(text);
+    expect(screen.UNSAFE_getByProps({ role: 'status' }).findByProps({ name })).toBeTruthy();
+  }
+  await wait(6000);
+  expectNoText('Morning saved');
+});
+
+test.each([0, 2000])(
+  '"Changes saved" does not lie over the next edit, when a write takes %i ms',
+  async (writeMs) => {
+    await open({ sessions: runEnding(TODAY, 2) });
+    phone.disk.holdUp = (_, key) => after(key.includes('sessions') ? writeMs : 0);
+    await saveAnEdit();
+    await tap('Edit');
+    await tick('Walked');
+    await wait(writeMs);
+    expectNoText('Changes saved');
+  },
+);
+
+test('a toast leaves with its screen, even without a tap', async () => {
+  await open({ purchaseMode: 'fail' });
+  await goTo('Stats');
+  await tap('Unlock');
+  await tap('Buy');
+  await goBack();
+  expectNoText(/Couldn't complete/);
+});
+
+test('a milestone reached while writes fail is told once stored, whatever follows it', async () => {
+  await open();
+  phone.disk.beforeWrite = () => 'fail';
+  await completeMorning();
+  await saveAnEdit();
+  expectNoText(/Milestone reached/);
+  phone.disk.beforeWrite = () => 'ok';
+  await tap('Try again');
+  expectText('Changes saved');
+  expectText('Milestone reached: 1 hour');
+});
