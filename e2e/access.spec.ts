@@ -58,6 +58,30 @@ test.describe('at 360 by 640', () => {
     expect((await app.radio('Read').boundingBox())?.width).toBeGreaterThanOrEqual(44);
   });
 
+  test('both forms show that they go on below Breathed', async ({ app, page }) => {
+    const cue = page.getByTestId('more-below');
+    await app.open(yearOfHistory('midnight'), TOUR_TIME);
+    await app.start();
+    await app.runOut();
+    await expect(app.note).toBeInViewport({ ratio: 0.3 });
+    await app.button('Skip').tap();
+    await app.button('Add activities').tap();
+    await expect(cue).toBeVisible();
+    await app.note.scrollIntoViewIfNeeded();
+    await expect(cue).toBeHidden();
+  });
+
+  test("Home's chart has whole activity names, and icons alone once it is narrower", async ({
+    app,
+    page,
+  }) => {
+    await app.open(yearOfHistory('midnight'), TOUR_TIME);
+    const name = app.text('Meditated');
+    expect(await name.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect(name).toBeHidden();
+  });
+
   test('Start needs no scrolling', async ({ app }) => {
     await app.open(yearOfHistory('midnight'), TOUR_TIME);
     await expect(app.button('Start')).toBeInViewport({ ratio: 1 });

@@ -3,10 +3,12 @@
 import type { Locator } from '@playwright/test';
 import { MINUTE, TODAY, variedHistory, type Seed } from '../testing/histories';
 import { App, expect, test } from './support/app';
+import { centreOf, touch } from './support/finger';
 
 type Journey = (app: App, tap: (control: Locator) => Promise<void>) => Promise<void>;
 
 const GAP_MS = 120;
+const HELD_MS = 400;
 const START = Date.parse(`${TODAY}T06:05:00Z`);
 const SEED: Seed = { sessions: variedHistory('2027-01-05', 40, 3) };
 
@@ -80,22 +82,13 @@ const JOURNEYS: Record<string, Journey> = {
 /** What is shown, typed into and stored after each step of a journey. */
 async function travel(app: App, journey: Journey, taps: number): Promise<object[]> {
   const { page } = app;
-  const cdp = await page.context().newCDPSession(page);
   const states: object[] = [];
   await app.open(SEED);
   await page.clock.setFixedTime(START);
   await journey(app, async (control) => {
-    await control.scrollIntoViewIfNeeded();
-    const { x, y, width, height } = (await control.boundingBox())!;
-    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    const spot = await centreOf(control);
     for (let count = 0; count < taps; count += 1) {
-      // Events are given their time, so that a busy machine cannot stretch the gap.
-      await page.evaluate(
-        (value) => void Object.defineProperty(Event.prototype, 'timeStamp', { value }),
-        (states.length + 1) * 1000 + count * GAP_MS,
-      );
-      await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
-      await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      await touch(page, spot, (states.length + 1) * 2000 + count * GAP_MS, count * HELD_MS);
       await page.waitForTimeout(GAP_MS);
     }
     const shown = await page.locator('body').ariaSnapshot();

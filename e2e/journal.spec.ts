@@ -1,6 +1,6 @@
 /** Reading the log back: scrolling History, long notes, and weeks of varied mornings. */
 
-import { ACTIVITIES, MOODS, SESSION_LENGTHS } from '@morning/rules';
+import { ACTIVITIES, entryOf, MOODS, SESSION_LENGTHS } from '@morning/rules';
 import { DAY, MINUTE, runEnding, TODAY, variedHistory } from '../testing/histories';
 import { chance, pick, seededRandom } from '../testing/random';
 import { expect, test } from './support/app';
@@ -41,6 +41,56 @@ test('the first month of ten years is two taps away', async ({ app }) => {
   await app.button('Go to month').tap();
   await app.button(/^January 2017/).tap();
   await expect(app.rows.first()).toHaveAccessibleName(/31 January 2017/);
+  await app.button('Go to month').tap();
+  await expect(app.button(/^January 2017.*in view$/)).toBeInViewport();
+});
+
+test('a filter stays at the month that was scrolled to, and Newest returns', async ({ app }) => {
+  await app.open({ sessions: variedHistory('2027-01-05', 365, 5) });
+  await app.goTo('History');
+  await expect(app.button('Newest')).toBeHidden();
+  for (const filter of ['All', 'Walked']) {
+    for (const day of [/ 20 December/, / 5 December/, / 20 November/]) {
+      await app.button(day).scrollIntoViewIfNeeded();
+    }
+    await app.button('Go to month').tap();
+    await expect(app.button(/^November 2026.*in view$/)).toBeVisible();
+    await app.button('Close').tap();
+    await app.radio(filter).tap();
+    await expect(app.text('November 2026')).toBeInViewport();
+    await app.button('Newest').tap();
+    await expect(app.text('November 2026')).not.toBeInViewport();
+    await expect(app.button('Newest')).toBeHidden();
+  }
+});
+
+test('each page starts at its top, with Earlier and Later in view', async ({ app }) => {
+  await app.open({ sessions: runEnding('2027-01-05', 3, { note: 'Tea\n'.repeat(80) }) });
+  await app.button(/^Monday, 4 January/).tap();
+  await app.text(/^Tea/).evaluate((note) => note.scrollIntoView(false));
+  await expect(app.text('Monday, 4 January')).not.toBeInViewport();
+  await expect(app.button(/^Later/)).toBeInViewport({ ratio: 1 });
+  await app.button(/^Earlier/).tap();
+  await expect(app.text('Sunday, 3 January')).toBeInViewport();
+});
+
+test("a year's walks read back, page by page, as they were logged", async ({ app, page }) => {
+  const sessions = variedHistory('2026-12-31', 365, 23);
+  const walks = sessions.filter(({ activities }) => activities.includes('walked')).reverse();
+  await app.open({ sessions });
+  await app.goTo('History');
+  await app.radio('Walked').tap();
+  for (const [index, { localDate, mood, note }] of walks.entries()) {
+    await (index === 0 ? app.rows.first() : app.button(/^Earlier/)).tap();
+    const name = new Date(localDate).toLocaleDateString('en-GB', {
+      dateStyle: 'long',
+      timeZone: 'UTC',
+    });
+    await expect(page.getByRole('heading', { name: `, ${name}` })).toBeVisible();
+    await expect(app.text(mood ? entryOf(MOODS, mood).label : 'No mood logged')).toBeVisible();
+    if (note) await expect(app.text(note)).toBeVisible();
+  }
+  await expect(app.button('Earlier')).toBeDisabled();
 });
 
 test('the note box grows with its text', async ({ app }) => {

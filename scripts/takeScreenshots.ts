@@ -13,7 +13,8 @@ const SEEDS = {
 const PHONES = {
   large: { viewport: { width: 390, height: 844 } },
   small: { viewport: { width: 360, height: 640 }, contextOptions: { reducedMotion: 'reduce' } },
-  doubled: { viewport: { width: 360, height: 640 } },
+  narrow: { viewport: { width: 320, height: 568 } },
+  doubled: { viewport: { width: 320, height: 568 } },
 } as const;
 
 for (const [phone, options] of Object.entries(PHONES)) {

@@ -50,6 +50,11 @@ export function sessionOn(day: Day, fields: Partial<Session> = {}): Session {
   };
 }
 
+/** One that began at that time of day, `HH:MM` in UTC. */
+export function sessionAt(day: Day, time: string, fields: Partial<Session> = {}): Session {
+  return sessionOn(day, { startedAt: `${day}T${time}:00.000Z`, ...fields });
+}
+
 /** One completed session on each of `count` days, the last of them on `last`. */
 export function runEnding(last: Day, count: number, fields: Partial<Session> = {}): Session[] {
   return daysFrom(shiftDay(last, 1 - count), count).map((day) => sessionOn(day, fields));

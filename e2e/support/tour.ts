@@ -48,10 +48,14 @@ export async function tour(app: App, visit: (name: string) => Promise<void>): Pr
   await visit('session');
   await app.button('End early').tap();
   await visit('end-dialog');
-  await app.button('Keep going').tap();
+  await app.button('End session').tap();
+  await visit('home-ended-early');
+  await app.start();
   await app.runOut();
-  await app.radio('Calm').tap();
   await visit('check-in');
+  await app.button('Save').tap();
+  await visit('check-in-no-mood');
+  await app.radio('Calm').tap();
   for (const { label } of ACTIVITIES) await app.checkbox(label).tap();
   await app.note.fill(NOTE);
   await visit('check-in-filled');
@@ -70,9 +74,16 @@ export async function tour(app: App, visit: (name: string) => Promise<void>): Pr
   await visit('session-edit');
   await app.button('Cancel').tap();
   await app.button('Back').tap();
-  await app.button('Go to month').tap();
-  await visit('month-dialog');
-  await app.button('Close').tap();
+  await app.rows.first().waitFor();
+  if (await app.button('Go to month').isVisible()) {
+    await app.button('Go to month').tap();
+    await visit('month-dialog');
+    await app.button(/^March 2026/).tap();
+    await visit('history-earlier');
+    await app.rows.nth(1).tap();
+    await visit('session-leafed');
+    await app.button('Back').tap();
+  }
 
   await app.goTo('Stats');
   await app.button('Unlock').or(app.radio('Stretched')).tap();

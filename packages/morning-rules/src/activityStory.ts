@@ -1,49 +1,81 @@
-/** One activity in one month. These are counts, and claim no cause. */
+/** One activity: how often in a month, and the moods that came with it. Neither claims a cause. */
 
-import type { ActivityId, Mood } from './catalog';
+import { MOODS, type ActivityId, type Mood, type MoodId } from './catalog';
 import { shiftMonth } from './days';
-import { listedSessions, sessionsOfMonth } from './history';
-import { leadersOf, MIN_SAMPLE, tallyMoods, totalOf, type Tally } from './monthFigures';
-import type { Month, Session } from './records.types';
+import { countsInFigures, listedSessions, sessionsOfMonth } from './history';
+import { MIN_SAMPLE, monthRange } from './monthFigures';
+import type { Moment, Month, Session } from './records.types';
 
-export interface MoodComparison {
-  mood: Mood;
-  withIt: { count: number; outOf: number };
-  withoutIt: { count: number; outOf: number };
-}
+const MIN_POINTS_APART = 10;
 
-export interface ActivityStory {
+export interface ActivityCounts {
   count: number;
-  countMonthBefore: number;
-  /** Null until enough of the activity's sessions have a mood. */
-  moods: Tally<Mood>[] | null;
-  /** For its commonest mood, or two that tie. Empty until both sides have enough moods. */
-  comparisons: MoodComparison[];
+  /** Null if the month before is from before the first session. */
+  before: { month: Month; count: number } | null;
 }
 
-export function activityStory(
+/** The sessions that have a mood, with the activity or without it. */
+export interface MoodSample {
+  sessions: number;
+  moreNeeded: number;
+  /** Null while more are needed. */
+  percents: Record<MoodId, number> | null;
+}
+
+export interface ActivityMoods {
+  withIt: MoodSample;
+  withoutIt: MoodSample;
+  /** The mood furthest above its share without the activity, if it is clearly so. */
+  standout: Mood | null;
+}
+
+export function activityCounts(
   history: readonly Session[],
   activity: ActivityId,
   month: Month,
-): ActivityStory {
-  const sessions = sessionsOfMonth(history, month);
-  const monthBefore = sessionsOfMonth(history, shiftMonth(month, -1));
-  const own = listedSessions(sessions, activity);
-  const others = sessions.filter((session) => session.mood && !own.includes(session));
-  const moods = tallyMoods(own);
-  const outOf = totalOf(moods);
-  const canCompare = outOf >= MIN_SAMPLE && others.length >= MIN_SAMPLE;
+  moment: Moment,
+): ActivityCounts {
+  const countIn = (each: Month): number =>
+    listedSessions(sessionsOfMonth(history, each, moment), activity).length;
+  const before = month > monthRange(history, moment).first ? shiftMonth(month, -1) : null;
   return {
-    count: own.length,
-    countMonthBefore: listedSessions(monthBefore, activity).length,
-    moods: outOf >= MIN_SAMPLE ? moods : null,
-    comparisons: (canCompare ? leadersOf(moods) : []).map(({ item, count }) => ({
-      mood: item,
-      withIt: { count, outOf },
-      withoutIt: {
-        count: others.filter(({ mood }) => mood === item.id).length,
-        outOf: others.length,
-      },
-    })),
+    count: countIn(month),
+    before: before ? { month: before, count: countIn(before) } : null,
   };
+}
+
+function sampleOf({ calm, focused, energized }: Record<MoodId, number>): MoodSample {
+  const sessions = calm + focused + energized;
+  const moreNeeded = Math.max(MIN_SAMPLE - sessions, 0);
+  const percent = (count: number): number => Math.round((100 * count) / sessions);
+  const percents = {
+    calm: percent(calm),
+    focused: percent(focused),
+    energized: percent(energized),
+  };
+  return { sessions, moreNeeded, percents: moreNeeded > 0 ? null : percents };
+}
+
+/** Compares the rounded shares, so that it agrees with the figures on screen. */
+function standoutOf({ percents: own }: MoodSample, { percents: other }: MoodSample): Mood | null {
+  if (!own || !other) return null;
+  const leadOf = ({ id }: Mood): number => own[id] - other[id];
+  const widest = Math.max(MIN_POINTS_APART, ...MOODS.map(leadOf));
+  return MOODS.find((mood) => leadOf(mood) === widest) ?? null;
+}
+
+/** From every month. */
+export function activityMoods(
+  history: readonly Session[],
+  activity: ActivityId,
+  moment: Moment,
+): ActivityMoods {
+  const own = { calm: 0, focused: 0, energized: 0 };
+  const other = { ...own };
+  for (const session of history) {
+    if (!session.mood || !countsInFigures(session, moment)) continue;
+    (session.activities.includes(activity) ? own : other)[session.mood] += 1;
+  }
+  const [withIt, withoutIt] = [sampleOf(own), sampleOf(other)];
+  return { withIt, withoutIt, standout: standoutOf(withIt, withoutIt) };
 }

@@ -1,16 +1,10 @@
 /** The order of sessions, and look-ups in a history that is sorted newest first. */
 
 import type { ActivityId } from './catalog';
-import { monthOf } from './days';
-import type { Day, Month, Session } from './records.types';
-import { isRunning } from './timer';
+import type { Day, Moment, Month, Session } from './records.types';
+import { hasBegun, isRunning } from './timer';
 
-type Dated = Pick<Session, 'localDate' | 'startedAt'>;
-
-export interface MonthSection {
-  month: Month;
-  data: Session[];
-}
+export type Dated = Pick<Session, 'localDate' | 'startedAt'>;
 
 export function byNewest(a: Dated, b: Dated): number {
   if (a.localDate !== b.localDate) return a.localDate < b.localDate ? 1 : -1;
@@ -34,15 +28,21 @@ export function withSession(history: readonly Session[], session: Session): Sess
   return sessions;
 }
 
-/** The sessions that History lists: all finished ones, or those with one activity. */
+/** History lists all finished sessions, or those with one activity. */
+export function isListed(session: Session, activity: ActivityId | null): boolean {
+  return !isRunning(session) && (activity === null || session.activities.includes(activity));
+}
+
 export function listedSessions(
   sessions: readonly Session[],
   activity: ActivityId | null = null,
 ): Session[] {
-  return sessions.filter(
-    (session) =>
-      !isRunning(session) && (activity === null || session.activities.includes(activity)),
-  );
+  return sessions.filter((session) => isListed(session, activity));
+}
+
+/** A session dated in the future is listed, but is in no chart or figure until its day comes. */
+export function countsInFigures(session: Session, moment: Moment): boolean {
+  return !isRunning(session) && hasBegun(session, moment);
 }
 
 /** Those of that day and later, found without reading the years before. */
@@ -51,33 +51,12 @@ export function sessionsSince(history: readonly Session[], first: Day): readonly
   return end === -1 ? history : history.slice(0, end);
 }
 
-export function sessionsOfMonth(history: readonly Session[], month: Month): Session[] {
-  return listedSessions(history.filter(({ localDate }) => localDate.startsWith(month)));
-}
-
-/** Only the months that have something to list. */
-export function monthSections(
+export function sessionsOfMonth(
   history: readonly Session[],
-  activity: ActivityId | null,
-): MonthSection[] {
-  const sections: MonthSection[] = [];
-  for (const session of listedSessions(history, activity)) {
-    const last = sections.at(-1);
-    if (last && session.localDate.startsWith(last.month)) last.data.push(session);
-    else sections.push({ month: monthOf(session.localDate), data: [session] });
-  }
-  return sections;
-}
-
-/** The latest session before this one that has the activity, or without one named, any. */
-export function lastTimeBefore(
-  history: readonly Session[],
-  session: Dated,
-  activity?: ActivityId,
-): Session | undefined {
-  return history.find(
-    (other) =>
-      (activity ? other.activities.includes(activity) : other.activities.length > 0) &&
-      byNewest(session, other) < 0,
+  month: Month,
+  moment: Moment,
+): Session[] {
+  return history.filter(
+    (each) => each.localDate.startsWith(month) && countsInFigures(each, moment),
   );
 }

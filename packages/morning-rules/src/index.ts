@@ -8,6 +8,7 @@ export * from './daySummaries';
 export * from './freezes';
 export * from './history';
 export * from './insights';
+export * from './journal';
 export * from './milestones';
 export * from './monthFigures';
 export * from './plans';

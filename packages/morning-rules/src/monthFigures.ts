@@ -42,7 +42,7 @@ export function leadersOf<Item>(tallies: readonly Tally<Item>[]): Tally<Item>[] 
   return leaders.length <= MAX_TIED_LEADERS ? leaders : [];
 }
 
-export function tallyMoods(sessions: readonly Session[]): Tally<Mood>[] {
+function tallyMoods(sessions: readonly Session[]): Tally<Mood>[] {
   return MOODS.map((item) => ({
     item,
     count: sessions.filter(({ mood }) => mood === item.id).length,
@@ -59,7 +59,7 @@ export function monthRange(
 }
 
 export function monthFigures(records: DayRecords, month: Month, moment: Moment): MonthFigures {
-  const sessions = sessionsOfMonth(records.sessions, month);
+  const sessions = sessionsOfMonth(records.sessions, month, moment);
   const completed = sessions.filter(isCompleted).length;
   return {
     month,

@@ -20,6 +20,10 @@ export function inCatalogOrder(ids: readonly ActivityId[]): ActivityId[] {
   return activitiesIn(ids).map(({ id }) => id);
 }
 
+export function activitiesOfAll(logs: readonly SessionLog[]): ActivityId[] {
+  return inCatalogOrder(logs.flatMap(({ activities }) => activities));
+}
+
 export function toggleActivity(ids: readonly ActivityId[], id: ActivityId): ActivityId[] {
   return inCatalogOrder(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 }

@@ -78,14 +78,16 @@ test('the week agrees with counting from Monday', () => {
   fc.assert(property, RUNS);
 });
 
-test("a month's activity counts agree with what History lists", () => {
+test("a month's activity counts agree with what History lists up to today", () => {
   const property = fc.property(histories, offsets, (sessions, today) => {
     const month = monthOf(dayAt(today));
     const { activities } = monthFigures(recordsOf(sessions), month, momentOn(dayAt(today)));
     expect(activities).toHaveLength(ACTIVITIES.length);
     for (const { item, count } of activities) {
       expect(
-        listedSessions(sessions, item.id).filter(({ localDate }) => monthOf(localDate) === month),
+        listedSessions(sessions, item.id).filter(
+          ({ localDate }) => monthOf(localDate) === month && localDate <= dayAt(today),
+        ),
       ).toHaveLength(count);
     }
   });

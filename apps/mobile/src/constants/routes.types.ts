@@ -6,9 +6,16 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 /** A theme or sound to apply once it is unlocked. */
 export type WantedChoice = Partial<Pick<Settings, 'themeId' | 'soundId'>>;
 
+export interface HistoryPlace {
+  activity: ActivityId | null;
+  /** The month that the list starts at. Without one, it starts at the newest. */
+  month?: Month;
+}
+
 export type TabRoutes = {
   Home: undefined;
-  History: { activity: ActivityId; month: Month } | undefined;
+  /** Each visit starts the list anew, even at the same place. */
+  History: (HistoryPlace & { visit: number }) | undefined;
   Stats: undefined;
   Milestones: undefined;
   Settings: undefined;
@@ -18,7 +25,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Session: undefined;
   CheckIn: undefined;
-  SessionDetail: { id: string };
+  /** Earlier and Later keep to the activity. */
+  SessionDetail: { id: string; activity?: ActivityId | null };
   SessionEdit: { id: string };
   Paywall: { wanted: WantedChoice } | undefined;
 };

@@ -3,14 +3,15 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-function announce(message: string): void {
+export function announce(message: string): void {
+  if (Platform.OS === 'web') return;
   // Unless it is queued, VoiceOver cuts it off when the screen changes.
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }
 
 export function useAnnouncement(message: string): void {
   useEffect(() => {
-    if (message && Platform.OS !== 'web') announce(message);
+    if (message) announce(message);
   }, [message]);
 }
 

@@ -1,7 +1,7 @@
 /** What the Check-in screen shows and does. */
 
 import { streaksOn, type LogEdit, type Session } from '@morning/rules';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { closeCheckIn, editCheckIn } from '../store/checkInActions';
 import { selectCheckIn, useRecordStore } from '../store/recordStore';
 import { useDayRecords } from './useRecords';
@@ -20,15 +20,16 @@ export function useCheckIn(): CheckIn | null {
   const draft = useRecordStore(selectCheckIn);
   const [refusedId, setRefusedId] = useState<string>();
   const records = useDayRecords();
-  const day = draft?.localDate;
+  const { id = '', localDate: day } = draft ?? {};
+  const edit = useCallback((change: LogEdit) => editCheckIn(id, change), [id]);
   const streakDay = useMemo(() => (day ? streaksOn(records, day).current : 0), [records, day]);
   if (!draft) return null;
   return {
     draft,
     streakDay,
-    edit: editCheckIn,
-    save: () => (draft.mood ? closeCheckIn(draft.id, 'save') : setRefusedId(draft.id)),
-    skip: () => closeCheckIn(draft.id, 'skip'),
-    needsMood: refusedId === draft.id && !draft.mood,
+    edit,
+    save: () => (draft.mood ? closeCheckIn(id, 'save') : setRefusedId(id)),
+    skip: () => closeCheckIn(id, 'skip'),
+    needsMood: refusedId === id && !draft.mood,
   };
 }

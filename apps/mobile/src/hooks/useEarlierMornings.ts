@@ -1,26 +1,36 @@
 /** What the log form recalls from before the session that it describes. */
 
-import { ACTIVITIES, lastTimeBefore, type ActivityId, type Session } from '@morning/rules';
+import {
+  ACTIVITIES,
+  activitiesLastTime,
+  lastTimeBefore,
+  type ActivityId,
+  type Session,
+} from '@morning/rules';
 import { useMemo } from 'react';
 import { briefDayText } from '../text/dates';
 import { useSessions, useToday } from './useRecords';
 
 export interface EarlierMornings {
+  /** What "Same as last time" offers. */
   lastTime: ActivityId[];
   /** Such as "yesterday". */
   lastDone: Partial<Record<ActivityId, string>>;
 }
 
-export function useEarlierMornings({ localDate, startedAt }: Session): EarlierMornings {
+/** An edit has no hints, and recalls last time only for a session that has no activities. */
+export function useEarlierMornings(saved: Session, isEdit: boolean): EarlierMornings {
   const sessions = useSessions();
   const today = useToday();
+  const { localDate, startedAt } = saved;
+  const offersLastTime = !isEdit || saved.activities.length === 0;
   return useMemo(() => {
     const session = { localDate, startedAt };
     const lastDone: EarlierMornings['lastDone'] = {};
-    for (const { id } of ACTIVITIES) {
+    for (const { id } of isEdit ? [] : ACTIVITIES) {
       const earlier = lastTimeBefore(sessions, session, id);
       if (earlier) lastDone[id] = briefDayText(earlier.localDate, today);
     }
-    return { lastTime: lastTimeBefore(sessions, session)?.activities ?? [], lastDone };
-  }, [sessions, localDate, startedAt, today]);
+    return { lastTime: offersLastTime ? activitiesLastTime(sessions, session) : [], lastDone };
+  }, [sessions, localDate, startedAt, today, isEdit, offersLastTime]);
 }

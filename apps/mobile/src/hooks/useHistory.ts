@@ -1,58 +1,75 @@
-/** History's filter, the month that its list starts at, and the sessions that it lists. */
+/** History's place, which its route alone holds, and the sessions that it lists from there. */
 
-import { monthSections, type ActivityId, type Month, type MonthSection } from '@morning/rules';
+import {
+  indexOfMonth,
+  monthSections,
+  type ActivityId,
+  type Month,
+  type MonthSection,
+} from '@morning/rules';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import type { SectionList } from 'react-native';
-import type { TabRoutes } from '../constants/routes.types';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { HistoryPlace, TabRoutes } from '../constants/routes.types';
 import { useSessions } from './useRecords';
 
 export type HistoryProps = BottomTabScreenProps<TabRoutes, 'History'>;
 
-interface Place {
+interface History {
+  visit: number;
   activity: ActivityId | null;
-  /** Without one, the list starts at the newest. */
-  month?: Month;
-}
-
-interface History extends Place {
-  show: (place: Place) => void;
-  list: RefObject<SectionList<MonthSection['data'][number], MonthSection> | null>;
+  show: (place: HistoryPlace) => void;
   hasSessions: boolean;
   /** Every month that has sessions under the filter. */
   months: MonthSection[];
-  /** Those from the chosen month back. */
+  /** Those from the place's month back. */
   listed: MonthSection[];
   /** The one just after the list's start. */
   laterMonth: Month | undefined;
+  monthInView: Month | undefined;
+  isAtNewest: boolean;
+  onScrolledTo: (month: Month) => void;
+}
+
+let visits = 0;
+
+/** The one way to set History's place, from any tab. */
+export function useShowInHistory(): History['show'] {
+  const navigation = useNavigation<NavigationProp<TabRoutes>>();
+  return useCallback(
+    (place) => navigation.navigate('History', { ...place, visit: (visits += 1) }),
+    [navigation],
+  );
 }
 
 export function useHistory({ route, navigation }: HistoryProps): History {
-  const [place, setPlace] = useState<Place>(route.params ?? { activity: null });
-  const [request, setRequest] = useState(route.params);
-  if (route.params && route.params !== request) {
-    setRequest(route.params);
-    setPlace(route.params);
-  }
-
-  const list: History['list'] = useRef(null);
-  useEffect(() => list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false }), [place]);
+  const { activity = null, month, visit = 0 } = route.params ?? {};
+  const show = useShowInHistory();
   useEffect(
-    () => navigation.addListener('tabPress', () => setPlace(({ activity }) => ({ activity }))),
-    [navigation],
+    () =>
+      navigation.addListener('tabPress', (event) => {
+        event.preventDefault();
+        show({ activity });
+      }),
+    [navigation, show, activity],
   );
 
-  const { activity, month } = place;
   const sessions = useSessions();
   const months = useMemo(() => monthSections(sessions, activity), [sessions, activity]);
-  const start = Math.max(month ? months.findIndex((each) => each.month <= month) : 0, 0);
+  const start = indexOfMonth(months, month);
+  const [scrolled, setScrolled] = useState<{ visit: number; month: Month }>();
+  const inView = scrolled?.visit === visit ? indexOfMonth(months, scrolled.month) : start;
   return {
-    ...place,
-    show: setPlace,
-    list,
+    visit,
+    activity,
+    show,
     hasSessions: sessions.length > 0,
     months,
     listed: useMemo(() => months.slice(start), [months, start]),
     laterMonth: months[start - 1]?.month,
+    // A filter with nothing to list hands the month on to the next one.
+    monthInView: months[inView]?.month ?? month,
+    isAtNewest: inView === 0,
+    onScrolledTo: useCallback((top) => setScrolled({ visit, month: top }), [visit]),
   };
 }

@@ -1,21 +1,31 @@
-/** Opening, reading and deleting a session. */
+/** Reading a session, leafing on from it, and deleting it. */
 
-import { findSession, streaksOf, withoutSession, type Session } from '@morning/rules';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import {
+  findSession,
+  neighboursOf,
+  streaksOf,
+  withoutSession,
+  type ActivityId,
+  type Neighbours,
+  type Session,
+} from '@morning/rules';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import type { StackRoutes } from '../constants/routes.types';
 import { deleteSession } from '../store/sessionActions';
+import { dateText, startTimeText } from '../text/dates';
+import { announce } from './useAnnouncement';
 import { useLeave } from './useLeave';
 import { useDayRecords, useMoment, useSessions } from './useRecords';
+
+export interface Leafing extends Neighbours {
+  turnTo: (session: Session) => void;
+}
 
 interface Deletion {
   streakBefore: number;
   streakAfter: number;
   confirm: () => void;
-}
-
-export function useOpenSession(): (session: Session) => void {
-  const navigation = useNavigation();
-  return ({ id }) => navigation.navigate('SessionDetail', { id });
 }
 
 /** Holds on to the session once it is deleted, so that its screen does not go blank as it leaves. */
@@ -24,6 +34,19 @@ export function useStoredSession(id: string): Session | undefined {
   const [last, setLast] = useState(stored);
   if (stored && stored !== last) setLast(stored);
   return stored ?? last;
+}
+
+export function useLeafing(session: Session, activity: ActivityId | null): Leafing {
+  const navigation = useNavigation<NavigationProp<StackRoutes, 'SessionDetail'>>();
+  const sessions = useSessions();
+  return {
+    ...useMemo(() => neighboursOf(sessions, session, activity), [sessions, session, activity]),
+    turnTo: (other) => {
+      // The same screen shows it, so Back leaves in one step.
+      navigation.setParams({ id: other.id });
+      announce(`${dateText(other.localDate, 'full')}, ${startTimeText(other)}`);
+    },
+  };
 }
 
 export function useDeletion({ id }: Session): Deletion {

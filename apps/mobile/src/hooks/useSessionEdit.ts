@@ -10,6 +10,8 @@ import { useLeave } from './useLeave';
 interface SessionEdit {
   /** Undefined while nothing differs from what is saved. */
   unsaved: SessionLog | undefined;
+  /** The form opened on an edit that a kill cut short. */
+  isRestored: boolean;
   edit: (edit: LogEdit) => void;
   save: () => void;
   cancel: () => void;
@@ -30,6 +32,7 @@ export function useSessionEdit(id: string): SessionEdit {
   const navigation = useNavigation();
   const leave = useLeave();
   const unsaved = useRecordStore(({ edits }) => findSession(edits, id));
+  const [wasUnsaved] = useState(unsaved !== undefined);
   const [isAsking, setIsAsking] = useState(false);
 
   usePreventRemove(unsaved !== undefined, ({ data }) => {
@@ -46,7 +49,12 @@ export function useSessionEdit(id: string): SessionEdit {
 
   return {
     unsaved,
-    edit: useCallback((change: LogEdit) => changeEdit(id, change), [id]),
+    isRestored: wasUnsaved && unsaved !== undefined,
+    // iOS can report an autocorrection as the form closes, which must not start a new edit.
+    edit: useCallback(
+      (change) => navigation.isFocused() && changeEdit(id, change),
+      [navigation, id],
+    ),
     save: leaveAfter(saveEdit),
     cancel: leave,
     question: isAsking

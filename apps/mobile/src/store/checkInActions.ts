@@ -19,9 +19,10 @@ function milestoneToast({ hours }: MilestoneAward): Toast {
   return { kind: 'milestone', text: `Milestone reached: ${countText(hours, 'hour')}` };
 }
 
-export function editCheckIn(edit: LogEdit): void {
+/** It names its draft, as a text box can report a change after its check-in has closed. */
+export function editCheckIn(id: string, edit: LogEdit): void {
   changeRecords(({ checkIns: [draft, ...others] }) =>
-    draft ? { checkIns: [{ ...draft, ...edit(draft) }, ...others] } : {},
+    draft?.id === id ? { checkIns: [{ ...draft, ...edit(draft) }, ...others] } : {},
   );
 }
 

@@ -32,6 +32,11 @@ export function dayText(day: Day, today: Day): string {
   return dateText(day, yearOf(day) === yearOf(today) ? 'long' : 'full');
 }
 
+/** "Thu 19 Mar", or with its year in place of the weekday when that differs from the other day's. */
+export function shortDayText(day: Day, other: Day): string {
+  return dateText(day, yearOf(day) === yearOf(other) ? 'short' : 'date');
+}
+
 export function nearDayText(day: Day, today: Day): string {
   return ['Today', 'Yesterday'][dayNumber(today) - dayNumber(day)] ?? dayText(day, today);
 }

@@ -9,6 +9,7 @@ import {
   type ActivityId,
   type Session,
 } from '@morning/rules';
+import { startTimeText } from './dates';
 
 export const ADD_ACTIVITIES = 'Add activities';
 
@@ -31,6 +32,11 @@ export function activitiesText(ids: readonly ActivityId[]): string {
 export function lengthText(session: Session, unit: 'min' | 'minutes'): string {
   const planned = `${session.plannedMinutes} ${unit}`;
   return isCompleted(session) ? planned : `Ended early · ${minutesSpent(session)} of ${planned}`;
+}
+
+/** Such as "6:05 · 60 min". */
+export function timingText(session: Session, unit: 'min' | 'minutes'): string {
+  return joinParts([startTimeText(session), lengthText(session, unit)]);
 }
 
 export function moodText({ mood }: Session): string {

@@ -1,24 +1,34 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { SectionList } from 'react-native';
 import { runEnding, sessionOn, TODAY } from '../../../../testing/histories';
+import { tapQuickly } from '../support/finger';
 import {
   choose,
   control,
+  expectNoText,
   expectText,
   goTo,
   namesOf,
   open,
+  press,
   rows,
   runToZero,
   tap,
   tick,
+  wait,
 } from '../support/phone';
 
 const topRow = () => namesOf('session-row')[0];
 
-test('the filter and Go to month are hidden while there are no sessions', async () => {
+test('the filter is hidden with no sessions, and Go to month with only one month', async () => {
   await open();
   await goTo('History');
   expect(screen.queryAllByRole('radio')).toEqual([]);
+  await goTo('Home');
+  await runToZero();
+  await tap('Skip');
+  await goTo('History');
+  expect(control('radio', 'All')).toBeChecked();
   expect(screen.queryByRole('button', { name: 'Go to month' })).toBeNull();
 });
 
@@ -63,4 +73,78 @@ test('Go to month lists the months under the filter, offers the later ones, and 
   await goTo('History');
   expect(topRow()).toMatch(/5 January 2027/);
   expect(control('radio', 'Walked')).toBeChecked();
+});
+
+test("a row shows its mood's icon, and marks an early end", async () => {
+  await open({ sessions: [sessionOn(TODAY, { status: 'abandoned', mood: 'calm' })] });
+  await goTo('History');
+  for (const name of ['circle-half-full', 'water-outline']) {
+    expect(rows()[0].findAllByProps({ name })).not.toEqual([]);
+  }
+});
+
+describe('with a session a month from September 2025, and walks in October and March', () => {
+  const MONTHS = ['2025-09', '2025-10', '2025-11', '2026-02', '2026-03', '2026-04', '2027-01'];
+  const sessions = MONTHS.map((month) =>
+    sessionOn(`${month}-03`, { activities: /10|03/.test(month) ? ['read', 'walked'] : ['read'] }),
+  );
+
+  async function goToMonth(name: RegExp) {
+    await tap('Go to month');
+    await tap(name);
+  }
+
+  /** Jest lays nothing out. The browser tests scroll for real. */
+  function scrollTo(month: string) {
+    const viewableItems = [{ index: 0, item: sessions[MONTHS.indexOf(month)] }];
+    act(() => screen.UNSAFE_getByType(SectionList).props.onViewableItemsChanged({ viewableItems }));
+  }
+
+  beforeEach(async () => {
+    await open({ sessions });
+    await goTo('History');
+  });
+
+  test.each([
+    ['stays at the month', /^March 2026/, /March 2026/],
+    ['goes to the nearest earlier month', /^February 2026/, /October 2025/],
+    ['goes to its oldest month', /^September 2025/, /October 2025/],
+  ])('a filter %s', async (_, from, to) => {
+    await goToMonth(from);
+    await choose('Walked');
+    expect(topRow()).toMatch(to);
+  });
+
+  test('a filter stays at a month that was scrolled to, even by way of an empty one', async () => {
+    scrollTo('2026-02');
+    await choose('Breathed');
+    await choose('Read');
+    expect(topRow()).toMatch(/February 2026/);
+  });
+
+  test('deleting the only session of the oldest month shows the next oldest', async () => {
+    await goToMonth(/^September 2025/);
+    await press(rows()[0]);
+    await tap('Delete');
+    await tap('Delete session');
+    await wait(1000);
+    expect(topRow()).toMatch(/October 2025/);
+  });
+
+  test('away from the top month, the picker marks the one in view and Newest returns', async () => {
+    expectNoText('Newest');
+    scrollTo('2026-04');
+    await tap('Newest');
+    expectNoText('Newest');
+    scrollTo('2026-03');
+    await goToMonth(/^March 2026, 1 session, in view$/);
+    await tap('Newest');
+    expect(topRow()).toMatch(/January 2027/);
+  });
+
+  test('four quick taps on Show go four months on', async () => {
+    await goToMonth(/^September 2025/);
+    await tapQuickly(/^Show /, 4);
+    expect(topRow()).toMatch(/March 2026/);
+  });
 });

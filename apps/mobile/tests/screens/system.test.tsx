@@ -46,7 +46,7 @@ test('the note and Save stay above the keyboard, and no gap stays after it', asy
   const gap = gapUnderSave();
   await setKeyboard(300);
   expect(gapUnderSave()).toBeGreaterThan(300);
-  layOut(note(), 360);
+  layOut(screen.UNSAFE_getByType(ScrollView), 360);
   expect(scrollToEnd).toHaveBeenCalledTimes(1);
   expect(StyleSheet.flatten(note().props.style).maxHeight).toBeLessThan(360);
   await setKeyboard(0);

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useKeyboard } from '../../hooks/useKeyboard';
+import { useTheme } from '../../hooks/useTheme';
 import { Button, type ButtonProps } from './Button';
 import { layout } from './layout';
 
@@ -16,8 +17,9 @@ interface ActionBarProps {
 
 export function ActionBar({ main, other, children }: ActionBarProps): ReactElement {
   const paddingBottom = Math.max(useKeyboard().coveredHeight + spacing.sm, spacing.lg);
+  const borderColor = useTheme().border;
   return (
-    <View style={[layout.stack, styles.bar, { paddingBottom }]}>
+    <View style={[layout.stack, styles.bar, { paddingBottom, borderColor }]}>
       {children}
       <View style={layout.row}>
         <Button variant="quiet" {...other} />
@@ -28,5 +30,5 @@ export function ActionBar({ main, other, children }: ActionBarProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, borderTopWidth: 1 },
 });

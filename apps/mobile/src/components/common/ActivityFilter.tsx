@@ -28,7 +28,7 @@ function Option({
       role="radio"
       label={label}
       aria-checked={isChosen}
-      onPress={() => onChange(id)}
+      onPress={() => isChosen || onChange(id)}
       style={[styles.option, isWide ? styles.wide : styles.narrow]}
     >
       <View

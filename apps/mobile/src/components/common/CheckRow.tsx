@@ -1,12 +1,15 @@
 /** A large card that is ticked by a tap anywhere on it. */
 
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { MIN_TARGET, spacing } from '../../constants/theme';
 import { useCardStyle } from './Card';
 import { CheckMark, type CheckMarkProps } from './CheckMark';
 import { layout } from './layout';
 import { Tappable } from './Tappable';
+
+// Below this height the rows are lower, so that what follows them shows on the first screenful.
+const SHORT_SCREEN = 700;
 
 interface CheckRowProps extends CheckMarkProps {
   label: string;
@@ -17,11 +20,18 @@ interface CheckRowProps extends CheckMarkProps {
 }
 
 export function CheckRow({ isChecked, tone, children, ...rest }: CheckRowProps): ReactElement {
+  const minHeight = MIN_TARGET + (useWindowDimensions().height < SHORT_SCREEN ? 0 : spacing.sm);
   return (
     <Tappable
       {...rest}
       aria-checked={isChecked}
-      style={[useCardStyle(isChecked, tone), layout.row, styles.row, isChecked && styles.checked]}
+      style={[
+        useCardStyle(isChecked, tone),
+        layout.row,
+        styles.row,
+        isChecked && styles.checked,
+        { minHeight },
+      ]}
     >
       {children}
       <CheckMark role={rest.role} isChecked={isChecked} tone={tone} />
@@ -30,7 +40,7 @@ export function CheckRow({ isChecked, tone, children, ...rest }: CheckRowProps):
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.xs },
   // Makes up for the heavier border, so that nothing moves.
-  checked: { paddingVertical: spacing.sm - 1 },
+  checked: { paddingVertical: spacing.xs - 1 },
 });

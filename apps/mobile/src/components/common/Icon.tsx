@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
-const SIZES = { sm: 18, md: 22, lg: 24, xl: 40 } as const;
+const SIZES = { xs: 16, sm: 18, md: 22, lg: 24, xl: 40 } as const;
 
 // On phones a Text drops `aria-hidden`, and needs each platform's own prop.
 const UNSPOKEN = {
@@ -16,6 +16,8 @@ const UNSPOKEN = {
 } as const;
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const EARLY_END_ICON: IconName = 'circle-half-full';
 
 interface IconProps {
   name: IconName;

@@ -2,6 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Tone } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -10,12 +11,13 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  tone?: Tone;
 }
 
-export function IconButton({ icon, ...rest }: IconButtonProps): ReactElement {
+export function IconButton({ icon, tone, ...rest }: IconButtonProps): ReactElement {
   return (
     <Tappable {...rest} role="button" style={styles.button}>
-      <Icon name={icon} size="lg" tone={rest.disabled ? 'muted' : 'accent'} />
+      <Icon name={icon} size="lg" tone={rest.disabled ? 'muted' : tone} />
     </Tappable>
   );
 }

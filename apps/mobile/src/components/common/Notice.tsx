@@ -2,12 +2,12 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { radius, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Problem } from '../../hooks/useStorageNotices';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { useCardStyle } from './Card';
 import { layout } from './layout';
 
 interface NoticeProps {
@@ -18,8 +18,8 @@ interface NoticeProps {
 export function Notice({ message, action }: NoticeProps): ReactElement {
   useAnnouncement(message);
   return (
-    <View style={[useCardStyle(true), layout.spread, styles.notice]}>
-      <AppText role="alert" variant="smallLabel" style={styles.message}>
+    <View style={[layout.spread, styles.notice, { backgroundColor: useTheme().tint }]}>
+      <AppText role="alert" variant="smallLabel" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </AppText>
       {action && <Button {...action} variant="text" style={styles.action} />}
@@ -28,7 +28,7 @@ export function Notice({ message, action }: NoticeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingVertical: spacing.sm },
+  notice: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg, borderRadius: radius.lg },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   action: { paddingHorizontal: 0 },
 });

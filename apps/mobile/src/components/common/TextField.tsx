@@ -1,6 +1,6 @@
 /** A text input on a card. */
 
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -13,7 +13,7 @@ import { useInputTapGuard } from '../../hooks/useTapGuard';
 import { useTheme } from '../../hooks/useTheme';
 import { useCardStyle } from './Card';
 
-interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
 }
 
@@ -21,17 +21,25 @@ export function TextField({ label, style, ...rest }: TextFieldProps): ReactEleme
   const { scheme, text, muted, accent } = useTheme();
   const input = useRef<TextInput>(null);
   const { touchProps, didTapCount } = useInputTapGuard();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       {...rest}
       {...touchProps}
       ref={input}
-      onFocus={() => didTapCount() || input.current?.blur()}
+      onFocus={() => (didTapCount() ? setIsFocused(true) : input.current?.blur())}
+      onBlur={() => setIsFocused(false)}
       aria-label={label}
       placeholderTextColor={muted}
       keyboardAppearance={scheme}
       cursorColor={accent}
-      style={[useCardStyle() as StyleProp<TextStyle>, styles.field, { color: text }, style]}
+      style={[
+        useCardStyle() as StyleProp<TextStyle>,
+        styles.field,
+        { color: text },
+        isFocused && [styles.focused, { borderColor: accent }],
+        style,
+      ]}
     />
   );
 }
@@ -42,5 +50,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontFamily: fontFamily.regular,
     fontSize: fontSize.md,
+    // A browser would draw its own black ring over the border.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
+  focused: { borderWidth: 2, paddingVertical: spacing.md - 1, paddingHorizontal: spacing.lg - 1 },
 });

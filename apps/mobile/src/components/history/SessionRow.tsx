@@ -1,10 +1,18 @@
 /** One session in History. */
 
-import { activitiesIn, isCompleted, type Session } from '@morning/rules';
+import {
+  activitiesIn,
+  entryOf,
+  isBlankLog,
+  isCompleted,
+  MOODS,
+  type ActivityId,
+  type Session,
+} from '@morning/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
-import { useOpenSession } from '../../hooks/useSessionDetail';
+import { MIN_TARGET, spacing } from '../../constants/theme';
+import { useOpenSession } from '../../hooks/useOpenSession';
 import { dateText, startTimeText } from '../../text/dates';
 import {
   activitiesText,
@@ -12,10 +20,12 @@ import {
   joinParts,
   lengthText,
   moodText,
+  timingText,
 } from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { TouchArea } from '../common/GuardedPressable';
+import { EARLY_END_ICON, Icon } from '../common/Icon';
 import { layout } from '../common/layout';
 import { Tappable } from '../common/Tappable';
 
@@ -24,45 +34,70 @@ const PREVIEW = /^.{0,160}/su;
 
 interface SessionRowProps {
   session: Session;
+  /** History's filter. */
+  activity: ActivityId | null;
 }
 
-export const SessionRow = memo(function SessionRow({ session }: SessionRowProps): ReactElement {
-  const open = useOpenSession();
+function Facts({ session }: Pick<SessionRowProps, 'session'>): ReactElement {
+  const mood = session.mood && entryOf(MOODS, session.mood);
+  const timing = timingText(session, 'min');
+  return (
+    <View style={styles.facts}>
+      <View style={[layout.tightRow, layout.shrink]}>
+        {!isCompleted(session) && <Icon name={EARLY_END_ICON} size="xs" tone="muted" />}
+        <AppText variant="small" tone="muted" style={layout.shrink}>
+          {mood ? `${timing} ·` : timing}
+        </AppText>
+      </View>
+      {mood && (
+        <View style={layout.tightRow}>
+          <Icon name={mood.icon} size="xs" />
+          <AppText variant="small">{mood.label}</AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  activity,
+}: SessionRowProps): ReactElement {
+  const { openPage, openForm } = useOpenSession();
   const { localDate, activities, note } = session;
-  const isInvited = isCompleted(session) && activities.length === 0;
   const preview = PREVIEW.exec(note.trim().replace(/\n\s+/g, '\n'))?.[0] ?? '';
-  const startTime = startTimeText(session);
   const spoken = [
     dateText(localDate, 'full'),
     lengthText(session, 'minutes'),
     moodText(session),
-    isInvited ? ADD_ACTIVITIES : activitiesText(activities),
+    activitiesText(activities),
   ];
   return (
     <Tappable
       role="button"
       testID="session-row"
       label={joinParts(spoken, ', ')}
-      accessibilityHint={joinParts([`From ${startTime}`, preview], '. ')}
-      onPress={() => open(session)}
+      accessibilityHint={joinParts([`From ${startTimeText(session)}`, preview], '. ')}
+      onPress={() => openPage(session, activity)}
       style={[useCardStyle(), styles.row]}
     >
       <View style={layout.spread}>
         <AppText variant="strong">{dateText(localDate, 'short')}</AppText>
-        <View style={layout.wrap}>
-          {activitiesIn(activities).map(({ id, icon }) => (
-            <Icon key={id} name={icon} tone={id} />
-          ))}
-        </View>
-        {isInvited && (
-          <AppText variant="smallLabel" tone="accent">
-            {ADD_ACTIVITIES}
-          </AppText>
+        {isCompleted(session) && isBlankLog(session) ? (
+          <TouchArea onPress={() => openForm(session)} style={styles.invitation}>
+            <AppText variant="smallLabel" tone="accent">
+              {ADD_ACTIVITIES}
+            </AppText>
+          </TouchArea>
+        ) : (
+          <View style={layout.wrap}>
+            {activitiesIn(activities).map(({ id, icon }) => (
+              <Icon key={id} name={icon} tone={id} />
+            ))}
+          </View>
         )}
       </View>
-      <AppText variant="small" tone="muted">
-        {joinParts([startTime, lengthText(session, 'min'), moodText(session)])}
-      </AppText>
+      <Facts session={session} />
       {preview !== '' && (
         <AppText variant="small" numberOfLines={2}>
           {preview}
@@ -74,4 +109,7 @@ export const SessionRow = memo(function SessionRow({ session }: SessionRowProps)
 
 const styles = StyleSheet.create({
   row: { marginBottom: spacing.sm, paddingVertical: spacing.md, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, pointerEvents: 'none' },
+  // Room for a thumb that adds nothing to the row's height.
+  invitation: { minHeight: MIN_TARGET, paddingVertical: spacing.md, marginVertical: -spacing.md },
 });

@@ -1,10 +1,11 @@
 /** A session's date, over its time and length. */
 
-import type { Session } from '@morning/rules';
+import { isCompleted, type Session } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { useToday } from '../../hooks/useRecords';
-import { dayText, startTimeText } from '../../text/dates';
-import { joinParts, lengthText } from '../../text/wording';
+import { dayText } from '../../text/dates';
+import { timingText } from '../../text/wording';
+import { EARLY_END_ICON, Icon } from '../common/Icon';
 import { PageTitle } from '../common/Page';
 
 interface SessionTitleProps {
@@ -14,8 +15,9 @@ interface SessionTitleProps {
 export function SessionTitle({ session }: SessionTitleProps): ReactElement {
   return (
     <PageTitle
+      emblem={!isCompleted(session) && <Icon name={EARLY_END_ICON} size="lg" tone="muted" />}
       title={dayText(session.localDate, useToday())}
-      subtitle={joinParts([startTimeText(session), lengthText(session, 'minutes')])}
+      subtitle={timingText(session, 'minutes')}
     />
   );
 }

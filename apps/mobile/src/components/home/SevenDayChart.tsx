@@ -2,7 +2,7 @@
 
 import { ACTIVITIES, barFill, type Activity, type DayState, type DaySummary } from '@morning/rules';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import type { Tone } from '../../constants/theme';
 import { useToday } from '../../hooks/useRecords';
@@ -10,16 +10,18 @@ import { useTheme } from '../../hooks/useTheme';
 import { dateText } from '../../text/dates';
 import { AppText } from '../common/AppText';
 import { DayCell } from '../common/DayCell';
-import { Icon, type IconName } from '../common/Icon';
+import { EARLY_END_ICON, Icon, type IconName } from '../common/Icon';
 import { layout } from '../common/layout';
 
 const BAR = { width: 20, tallest: 66, empty: 4 };
 const ROW_HEIGHT = 26;
+// A narrower screen cannot hold seven weekdays beside the longest name.
+const LEAST_WIDTH_FOR_NAMES = 350;
 
 /** The days that have a mark in place of a bar. */
 const MARKS: Partial<Record<DayState, { spoken: string; icon: IconName; tone: Tone }>> = {
   frozen: { spoken: 'frozen', icon: 'snowflake', tone: 'accent' },
-  partial: { spoken: 'ended early', icon: 'circle-half-full', tone: 'muted' },
+  partial: { spoken: 'ended early', icon: EARLY_END_ICON, tone: 'muted' },
 };
 
 interface SevenDayChartProps {
@@ -85,6 +87,7 @@ function DayColumn({ summary, rows }: DayColumnProps): ReactElement {
 
 export function SevenDayChart({ days, hasActivities }: SevenDayChartProps): ReactElement {
   const rows = hasActivities ? ACTIVITIES : [];
+  const hasRoomForNames = useWindowDimensions().width >= LEAST_WIDTH_FOR_NAMES;
   return (
     <View style={styles.chart}>
       {/* Each day names its own activities to a screen reader. */}
@@ -92,9 +95,7 @@ export function SevenDayChart({ days, hasActivities }: SevenDayChartProps): Reac
         {rows.map(({ id, icon, label }) => (
           <View key={id} style={[layout.tightRow, styles.name]}>
             <Icon name={icon} size="sm" tone={id} />
-            <ChartText numberOfLines={1} style={layout.shrink}>
-              {label}
-            </ChartText>
+            {hasRoomForNames && <ChartText>{label}</ChartText>}
           </View>
         ))}
       </View>
@@ -107,8 +108,8 @@ export function SevenDayChart({ days, hasActivities }: SevenDayChartProps): Reac
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
-  names: { flexShrink: 1, justifyContent: 'flex-end' },
+  names: { justifyContent: 'flex-end' },
   name: { height: ROW_HEIGHT },
-  column: { flexGrow: 1, flexBasis: 30, justifyContent: 'flex-end' },
+  column: { flex: 1, justifyContent: 'flex-end' },
   line: { height: ROW_HEIGHT, justifyContent: 'center' },
 });

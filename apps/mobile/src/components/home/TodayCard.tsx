@@ -1,66 +1,75 @@
 /** Today's morning, once there is one. It opens the session. */
 
-import { isCompleted, type DaySummary, type Session } from '@morning/rules';
+import { isBlankLog, isCompleted, sessionToOpen, type DaySummary } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useOpenSession } from '../../hooks/useSessionDetail';
+import { useOpenSession } from '../../hooks/useOpenSession';
 import {
   activitiesText,
   ADD_ACTIVITIES,
+  countText,
   joinParts,
   lengthText,
   moodText,
 } from '../../text/wording';
+import { ActivityChips } from '../common/ActivityChips';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
-import { ActivityChips } from '../common/Chip';
-import { Icon } from '../common/Icon';
+import { EARLY_END_ICON, Icon } from '../common/Icon';
 import { layout } from '../common/layout';
 import { Tappable } from '../common/Tappable';
+import { TextLink } from '../common/TextLink';
 
-interface TodayCardProps extends Pick<DaySummary, 'minutes' | 'activities'> {
-  session: Session;
-}
-
-export function TodayCard({ session, minutes, activities }: TodayCardProps): ReactElement {
-  const open = useOpenSession();
+export function TodayCard({ sessions, minutes, activities }: DaySummary): ReactElement | null {
+  const { openPage, openForm } = useOpenSession();
+  const cardStyle = useCardStyle();
+  const session = sessionToOpen(sessions, null);
+  if (!session) return null;
   const isDone = isCompleted(session);
   const title = isDone ? 'Today is done' : lengthText(session, 'min');
-  const details = joinParts([isDone && `${minutes} min`, moodText(session)]);
+  const details = joinParts([
+    isDone && `${minutes} min`,
+    // A mood belongs to one session, and the card sums them all.
+    sessions.length > 1 ? countText(sessions.length, 'session') : moodText(session),
+  ]);
   return (
-    <Tappable
-      role="button"
-      label={joinParts([title, details, activitiesText(activities) || ADD_ACTIVITIES], ', ')}
-      onPress={() => open(session)}
-      style={[useCardStyle(), layout.stack, styles.card]}
-    >
-      <View style={[layout.row, styles.head]}>
-        <Icon name={isDone ? 'check-circle' : 'circle-half-full'} size="lg" />
-        <View style={[layout.fill, layout.spread]}>
-          <AppText variant="heading" style={layout.shrink}>
-            {title}
-          </AppText>
-          {details !== '' && (
-            <AppText variant="small" tone="muted" style={layout.shrink}>
-              {details}
+    <View style={cardStyle}>
+      <Tappable
+        role="button"
+        label={joinParts([title, details, activitiesText(activities)], ', ')}
+        onPress={() => openPage(session, null)}
+        style={[layout.stack, styles.day]}
+      >
+        <View style={layout.snugRow}>
+          <Icon name={isDone ? 'check-circle' : EARLY_END_ICON} size="lg" />
+          <View style={[layout.fill, layout.spread]}>
+            <AppText variant="heading" style={layout.shrink}>
+              {title}
             </AppText>
-          )}
+            {details !== '' && (
+              <AppText variant="small" tone="muted" style={layout.shrink}>
+                {details}
+              </AppText>
+            )}
+          </View>
+          <Icon name="chevron-right" tone="muted" />
         </View>
-        <Icon name="chevron-right" tone="muted" />
-      </View>
-      {activities.length > 0 ? (
-        <ActivityChips ids={activities} />
-      ) : (
-        <AppText variant="smallLabel" tone="accent">
-          {ADD_ACTIVITIES}
-        </AppText>
+        {activities.length > 0 && <ActivityChips ids={activities} />}
+      </Tappable>
+      {sessions.every(isBlankLog) && (
+        <TextLink
+          place="page"
+          title={ADD_ACTIVITIES}
+          onPress={() => openForm(session)}
+          style={styles.add}
+        />
       )}
-    </Tappable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
-  head: { gap: spacing.sm },
+  day: { paddingVertical: spacing.md },
+  add: { alignSelf: 'flex-start', marginTop: -spacing.md },
 });

@@ -8,8 +8,7 @@ import {
   type LogEdit,
 } from '@morning/rules';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { View } from 'react-native';
 import type { EarlierMornings } from '../../hooks/useEarlierMornings';
 import { activitiesText } from '../../text/wording';
 import { AppText } from '../common/AppText';
@@ -21,15 +20,14 @@ import { Tappable } from '../common/Tappable';
 
 interface ActivityPickerProps extends EarlierMornings {
   value: ActivityId[];
-  offersLastTime: boolean;
   onEdit: (edit: LogEdit) => void;
 }
 
 export const ActivityPicker = memo(function ActivityPicker(
   props: ActivityPickerProps,
 ): ReactElement {
-  const { value, lastTime, lastDone, offersLastTime, onEdit } = props;
-  const hasShortcut = offersLastTime && lastTime.length > 0;
+  const { value, lastTime, lastDone, onEdit } = props;
+  const hasShortcut = lastTime.length > 0;
   const shortcut = `Same as last time: ${activitiesText(lastTime)}`;
   const addLastTime: LogEdit = (log) => ({
     activities: inCatalogOrder([...log.activities, ...lastTime]),
@@ -42,7 +40,7 @@ export const ActivityPicker = memo(function ActivityPicker(
           role="button"
           label={shortcut}
           onPress={() => onEdit(addLastTime)}
-          style={[layout.row, styles.shortcut]}
+          style={layout.snugRow}
         >
           <Icon name="repeat" size="sm" />
           <AppText variant="smallLabel" tone="accent" style={layout.fill}>
@@ -64,17 +62,17 @@ export const ActivityPicker = memo(function ActivityPicker(
             <Icon name={icon} size="lg" tone={id} />
             <View style={[layout.fill, layout.spread]}>
               <AppText variant="label">{label}</AppText>
-              <AppText variant="small" tone="muted">
-                {lastDone[id]}
-              </AppText>
+              {lastDone[id] && (
+                <AppText
+                  variant="tiny"
+                  tone="muted"
+                  style={layout.shrink}
+                >{`last done ${lastDone[id]}`}</AppText>
+              )}
             </View>
           </CheckRow>
         ))}
       </View>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  shortcut: { gap: spacing.sm },
 });

@@ -1,16 +1,19 @@
 /** The form for mood, activities and note, shared by Check-in and the edit of a session. */
 
 import type { LogEdit, Session, SessionLog } from '@morning/rules';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TARGET, spacing } from '../../constants/theme';
 import { useEarlierMornings } from '../../hooks/useEarlierMornings';
-import { useKeyboard } from '../../hooks/useKeyboard';
+import { useNoteInView } from '../../hooks/useNoteInView';
+import { useToday } from '../../hooks/useRecords';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { layout } from '../common/layout';
 import { Page } from '../common/Page';
 import { ActivityPicker } from './ActivityPicker';
 import { MoodPicker } from './MoodPicker';
+import { MoreBelow } from './MoreBelow';
 import { NoteField } from './NoteField';
 
 interface LogFormProps {
@@ -28,49 +31,42 @@ export function LogForm({
   onEdit,
   isEdit = false,
 }: LogFormProps): ReactElement {
-  const earlier = useEarlierMornings(session);
-  const isTyping = useKeyboard().isOpen;
-  const page = useRef<ScrollView>(null);
-  const [pageHeight, setPageHeight] = useState<number>();
-
-  // The note is last on the page, and the keyboard shortens the page from below.
-  function keepNoteInView(): void {
-    if (isTyping) page.current?.scrollToEnd({ animated: false });
-  }
-
+  const earlier = useEarlierMornings(session, isEdit);
+  const isPast = session.localDate < useToday() || isEdit;
+  const { pageProps, onNoteLayout, room, isBelowScreen } = useNoteInView();
   return (
-    <Page
-      ref={page}
-      onContentSizeChange={keepNoteInView}
-      onLayout={({ nativeEvent }) => {
-        if (isTyping) setPageHeight(nativeEvent.layout.height);
-        keepNoteInView();
-      }}
-    >
-      {title}
-      <View style={layout.spread}>
-        <Heading style={layout.shrink}>{isEdit ? 'How did you feel?' : 'How do you feel?'}</Heading>
-        {isEdit && (
-          <Button
-            title="Clear mood"
-            variant="quiet"
-            disabled={log.mood === null}
-            onPress={() => onEdit(() => ({ mood: null }))}
-          />
-        )}
-      </View>
-      <MoodPicker value={log.mood} onEdit={onEdit} />
-      <ActivityPicker
-        {...earlier}
-        value={log.activities}
-        offersLastTime={!isEdit || session.activities.length === 0}
-        onEdit={onEdit}
-      />
-      <NoteField
-        value={log.note}
-        onChangeText={(note) => onEdit(() => ({ note }))}
-        room={isTyping ? pageHeight : undefined}
-      />
-    </Page>
+    <>
+      <Page {...pageProps}>
+        {title}
+        <View style={[layout.spread, styles.question]}>
+          <Heading style={layout.shrink}>
+            {isPast ? 'How did you feel?' : 'How do you feel?'}
+          </Heading>
+          {isEdit && log.mood && (
+            <Button
+              title="Clear mood"
+              variant="quiet"
+              style={styles.clear}
+              onPress={() => onEdit(() => ({ mood: null }))}
+            />
+          )}
+        </View>
+        <MoodPicker value={log.mood} onEdit={onEdit} />
+        <ActivityPicker {...earlier} value={log.activities} onEdit={onEdit} />
+        <NoteField
+          value={log.note}
+          onChangeText={(note) => onEdit(() => ({ note }))}
+          room={room}
+          onLayout={onNoteLayout}
+        />
+      </Page>
+      {isBelowScreen && <MoreBelow />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Always room for "Clear mood", so that the moods stay put when it comes or goes.
+  question: { minHeight: MIN_TARGET, alignContent: 'center', marginVertical: -(spacing.sm + 2) },
+  clear: { paddingHorizontal: 0 },
+});

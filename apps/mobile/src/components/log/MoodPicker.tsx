@@ -65,9 +65,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     alignItems: 'center',
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  chosen: { paddingVertical: spacing.md - 1 },
+  chosen: { paddingVertical: spacing.sm - 1 },
   tick: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -2,7 +2,8 @@
 
 import { PLANS, TRIAL_DAYS, type PlanId } from '@morning/rules';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import type { PlanChoice } from '../../hooks/usePaywall';
 import { joinParts } from '../../text/wording';
 import { AppText } from '../common/AppText';
@@ -42,7 +43,7 @@ export function PlanPicker({
             disabled={isBuying}
             onPress={() => choosePlan(id)}
           >
-            <View style={layout.fill}>
+            <View style={styles.words}>
               <View style={layout.spread}>
                 <AppText variant="strong">{label}</AppText>
                 {id === heldPlan && (
@@ -61,3 +62,7 @@ export function PlanPicker({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { flex: 1, paddingVertical: spacing.xs },
+});

@@ -1,29 +1,20 @@
-/** One activity in plain counts: this month and last, and the moods that came with it. */
+/** One activity: its count this month and last, and the moods that have ever come with it. */
 
-import {
-  ACTIVITIES,
-  activityStory,
-  entryOf,
-  MIN_SAMPLE,
-  shiftMonth,
-  totalOf,
-  type ActivityId,
-  type MonthFigures,
-} from '@morning/rules';
-import { useNavigation } from '@react-navigation/native';
+import { ACTIVITIES, entryOf, type ActivityId, type MonthFigures } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useSessions } from '../../hooks/useRecords';
-import { dateText } from '../../text/dates';
-import { countText } from '../../text/wording';
+import { useShowInHistory } from '../../hooks/useHistory';
+import { useActivityStory } from '../../hooks/useStats';
+import { activityCountsText, activityMoodsText } from '../../text/activityStory';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
+import { useCardStyle } from '../common/Card';
+import { Divided } from '../common/Divided';
 import { Heading } from '../common/Heading';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
-import { TallyBar } from './TallyBar';
+import { TextLink } from '../common/TextLink';
+import { MoodBars } from './MoodBars';
 
 interface ActivityStoryCardProps {
   activity: ActivityId;
@@ -31,58 +22,39 @@ interface ActivityStoryCardProps {
 }
 
 export function ActivityStoryCard({ activity, figures }: ActivityStoryCardProps): ReactElement {
-  const navigation = useNavigation();
+  const showInHistory = useShowInHistory();
   const { month, listed } = figures;
   const { icon, label } = entryOf(ACTIVITIES, activity);
-  const { count, countMonthBefore, moods, comparisons } = activityStory(
-    useSessions(),
-    activity,
-    month,
-  );
-  const monthBefore = dateText(shiftMonth(month, -1), 'month');
+  const { counts, moods, isInHistory } = useActivityStory(activity, month);
   return (
-    <Card>
-      <View style={layout.row}>
+    <Divided style={useCardStyle()}>
+      <View style={[layout.row, styles.part]}>
         <Icon name={icon} size="lg" tone={activity} />
         <View style={layout.fill}>
           <Heading>{label}</Heading>
           <AppText variant="small" tone="muted">
-            {`${count} of ${countText(listed, 'session')} · ${countMonthBefore} in ${monthBefore}`}
+            {activityCountsText(counts, listed)}
           </AppText>
         </View>
       </View>
-      {comparisons.map(({ mood, withIt, withoutIt }) => (
-        <AppText key={mood.id}>
-          {`With ${label}: ${mood.label} ${withIt.count} of ${withIt.outOf} times.\nWithout it: ${withoutIt.count} of ${withoutIt.outOf}.`}
-        </AppText>
-      ))}
-      {moods?.map((tally) => (
-        <TallyBar key={tally.item.id} {...tally} outOf={totalOf(moods)} barTone={activity} />
-      )) ?? (
-        <AppText variant="small" tone="muted">
-          {`Its moods show once ${MIN_SAMPLE} of its sessions in the month have one.`}
-        </AppText>
-      )}
-      {count > 0 && (
-        <Button
-          title={`See ${label} in History`}
-          icon="chevron-right"
-          variant="text"
-          style={styles.link}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'History', params: { activity, month } })
-          }
-        />
-      )}
-    </Card>
+      <View style={styles.part}>
+        <AppText>{activityMoodsText(moods, activity)}</AppText>
+        <MoodBars moods={moods} activity={activity} />
+        {isInHistory && (
+          <TextLink
+            place="page"
+            title={`See ${label} in History`}
+            iconAfter="chevron-right"
+            onPress={() => showInHistory({ activity, month })}
+            style={styles.link}
+          />
+        )}
+      </View>
+    </Divided>
   );
 }
 
 const styles = StyleSheet.create({
-  link: {
-    flexDirection: 'row-reverse',
-    justifyContent: 'flex-end',
-    paddingHorizontal: 0,
-    marginVertical: -spacing.sm,
-  },
+  part: { paddingVertical: spacing.md, gap: spacing.md },
+  link: { marginVertical: -spacing.sm },
 });

@@ -68,6 +68,7 @@ export function Heatmap({ figures, activity }: HeatmapProps): ReactElement {
             key={index}
             testID="heatmap-day"
             summary={summary}
+            activity={activity}
             outcome={joinParts(
               [STATE_NAMES[summary.state].toLowerCase(), summary.day === today && 'today'],
               ', ',

@@ -29,14 +29,7 @@ export function MonthTallies({ activities, moods, listed, completed }: MonthFigu
       <Card>
         <TallyHeading title="Activities" basis={`In ${countText(listed, 'session')}${split}`} />
         {activities.map(({ item, count }) => (
-          <TallyBar
-            key={item.id}
-            item={item}
-            count={count}
-            outOf={listed}
-            iconTone={item.id}
-            barTone={item.id}
-          />
+          <TallyBar key={item.id} item={item} count={count} outOf={listed} tone={item.id} />
         ))}
       </Card>
       <Card>

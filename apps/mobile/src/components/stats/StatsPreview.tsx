@@ -55,7 +55,7 @@ export function StatsPreview(): ReactElement {
         <Heatmap
           figures={{
             ...figures,
-            days: figures.days.map((day) => ({ ...day, session: undefined })),
+            days: figures.days.map((day) => ({ ...day, sessions: [] })),
           }}
           activity={null}
         />

@@ -11,15 +11,14 @@ import { ProgressBar } from '../common/ProgressBar';
 
 interface TallyBarProps extends Tally<Mood | Activity> {
   outOf: number;
-  iconTone?: Tone;
-  barTone?: Tone;
+  tone?: Tone;
 }
 
-export function TallyBar({ item, count, outOf, iconTone, barTone }: TallyBarProps): ReactElement {
+export function TallyBar({ item, count, outOf, tone }: TallyBarProps): ReactElement {
   const caption = `${count} of ${outOf}`;
   return (
     <View accessible role="group" aria-label={`${item.label}: ${caption}`} style={layout.row}>
-      <Icon name={item.icon} tone={iconTone} />
+      <Icon name={item.icon} tone={tone} />
       <View style={styles.body}>
         <View style={layout.spread}>
           <AppText variant="smallLabel">{item.label}</AppText>
@@ -27,7 +26,7 @@ export function TallyBar({ item, count, outOf, iconTone, barTone }: TallyBarProp
             {caption}
           </AppText>
         </View>
-        <ProgressBar count={count} outOf={outOf} tone={barTone} />
+        <ProgressBar count={count} outOf={outOf} tone={tone} />
       </View>
     </View>
   );

@@ -29,7 +29,9 @@ export function CheckInScreen(): ReactElement | null {
   );
   const footer = (
     <ActionBar main={{ title: 'Save', onPress: save }} other={{ title: 'Skip', onPress: skip }}>
-      {needsMood && <Notice message="A mood is needed to save. Choose one, or tap Skip." />}
+      {needsMood && (
+        <Notice message="Choose a mood to save. Skip keeps your activities and note without one." />
+      )}
     </ActionBar>
   );
   return (

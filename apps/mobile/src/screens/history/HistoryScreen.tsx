@@ -1,90 +1,76 @@
 /** History: every finished session, newest first, by activity and from any month. */
 
-import { ACTIVITIES, entryOf, type ActivityId } from '@morning/rules';
+import type { Month } from '@morning/rules';
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityFilter } from '../../components/common/ActivityFilter';
-import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
-import { PageTitle } from '../../components/common/Page';
+import { TextLink } from '../../components/common/TextLink';
+import { layout } from '../../components/common/layout';
+import { Page, PageTitle } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
-import { MonthHeading } from '../../components/history/MonthHeading';
 import { MonthPicker } from '../../components/history/MonthPicker';
-import { SessionRow } from '../../components/history/SessionRow';
-import { spacing } from '../../constants/theme';
+import { NothingListed } from '../../components/history/NothingListed';
+import { SessionList } from '../../components/history/SessionList';
+import { MIN_TARGET, spacing } from '../../constants/theme';
 import { useHistory, type HistoryProps } from '../../hooks/useHistory';
 import { dateText } from '../../text/dates';
 
-function NothingListed({ activity }: { activity: ActivityId | null }): ReactElement {
-  if (!activity) {
-    return (
-      <EmptyState
-        icon="history"
-        title="No sessions yet."
-        hint="Start a morning from Home, and it will be kept here."
-      />
-    );
-  }
-  const { icon, label } = entryOf(ACTIVITIES, activity);
-  return (
-    <EmptyState
-      icon={icon}
-      tone={activity}
-      title={`No sessions with ${label} yet.`}
-      hint="Tick it at a check-in, or add it to an earlier session."
-    />
-  );
-}
-
 export function HistoryScreen(props: HistoryProps): ReactElement | null {
-  const { activity, month, show, list, hasSessions, months, listed, laterMonth } =
-    useHistory(props);
-  // The tab always opens at the top, so behind another tab its rows would be kept up for nothing.
+  const history = useHistory(props);
+  const { activity, show, hasSessions, months, laterMonth, monthInView } = history;
+  // Behind another tab, the rows would be kept up to date for nothing.
   const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'History');
   if (!isOpenTab) return null;
-  const picker = (
-    <MonthPicker months={months} onPick={(picked) => show({ activity, month: picked })} />
+
+  const showMonth = (month?: Month): void => show({ activity, month });
+  const actions = (
+    <View style={[layout.tightRow, styles.actions]}>
+      {!history.isAtNewest && (
+        <TextLink title="Newest" icon="arrow-collapse-up" onPress={() => showMonth()} />
+      )}
+      {months.length > 1 && <MonthPicker months={months} inView={monthInView} onPick={showMonth} />}
+    </View>
   );
   return (
     <Screen>
       <View style={styles.header}>
-        <PageTitle title="History" action={hasSessions && picker} />
+        <PageTitle title="History" action={actions} />
         {hasSessions && (
           <ActivityFilter
             value={activity}
-            onChange={(picked) => show({ activity: picked, month })}
+            onChange={(picked) => show({ activity: picked, month: monthInView })}
+          />
+        )}
+        {/* Outside the list that it replaces, so that quick taps all land on one control. */}
+        {laterMonth && (
+          <TextLink
+            title={`Show ${dateText(laterMonth, 'monthAndYear')}`}
+            icon="chevron-up"
+            onPress={() => showMonth(laterMonth)}
+            style={styles.later}
           />
         )}
       </View>
-      <SectionList
-        // A new list draws one screenful, where the old one would redraw its whole window.
-        key={`${activity} ${listed[0]?.month}`}
-        ref={list}
-        sections={listed}
-        renderItem={({ item }) => <SessionRow session={item} />}
-        renderSectionHeader={({ section }) => <MonthHeading {...section} />}
-        stickySectionHeadersEnabled
-        // Four screens each way keep ahead of a fling. More would slow every tap on a long list.
-        windowSize={9}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          laterMonth ? (
-            <Button
-              title={`Show ${dateText(laterMonth, 'monthAndYear')}`}
-              icon="chevron-up"
-              variant="text"
-              onPress={() => show({ activity, month: laterMonth })}
-            />
-          ) : null
-        }
-        ListEmptyComponent={<NothingListed activity={hasSessions ? activity : null} />}
-      />
+      {months.length > 0 ? (
+        <SessionList
+          // A new list starts at its top, and draws one screenful in place of a whole window.
+          key={history.visit}
+          months={history.listed}
+          activity={activity}
+          onScrolledTo={history.onScrolledTo}
+        />
+      ) : (
+        <Page>
+          <NothingListed activity={hasSessions ? activity : null} />
+        </Page>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.xs },
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  actions: { minHeight: MIN_TARGET, marginBottom: spacing.xs },
+  later: { justifyContent: 'center' },
 });

@@ -1,69 +1,81 @@
 /** Session detail: one morning as a page of a journal. */
 
-import { entryOf, MOODS } from '@morning/rules';
+import type { ActivityId, Session } from '@morning/rules';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { ActivityChips, Chip } from '../../components/common/Chip';
+import { IconButton } from '../../components/common/IconButton';
+import { layout } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { TopBar } from '../../components/common/TopBar';
 import { DeleteSessionDialog } from '../../components/history/DeleteSessionDialog';
+import { LeafBar } from '../../components/history/LeafBar';
+import { LogCard } from '../../components/history/LogCard';
+import { SameDayLinks } from '../../components/history/SameDayLinks';
 import { SessionTitle } from '../../components/history/SessionTitle';
 import type { StackRoutes } from '../../constants/routes.types';
 import { fontSize } from '../../constants/theme';
-import { useStoredSession } from '../../hooks/useSessionDetail';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ADD_ACTIVITIES } from '../../text/wording';
+import { useOpenSession } from '../../hooks/useOpenSession';
+import { useLeafing, useStoredSession } from '../../hooks/useSessionDetail';
+
+interface JournalPageProps {
+  session: Session;
+  activity: ActivityId | null;
+}
+
+function JournalPage({ session, activity }: JournalPageProps): ReactElement {
+  const leafing = useLeafing(session, activity);
+  const { openForm } = useOpenSession();
+  const [isAsking, setIsAsking] = useState(false);
+  const edit = (): void => openForm(session);
+  return (
+    <Screen footer={<LeafBar {...leafing} day={session.localDate} activity={activity} />}>
+      <TopBar>
+        <View style={layout.tightRow}>
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete"
+            tone="muted"
+            onPress={() => setIsAsking(true)}
+          />
+          <Button title="Edit" icon="pencil-outline" variant="text" onPress={edit} />
+        </View>
+      </TopBar>
+      {/* Each session gets a new page, which starts at its top. */}
+      <Page key={session.id} tabIndex={0}>
+        <SessionTitle session={session} />
+        <LogCard log={session} onAdd={edit} />
+        {session.note.trim() !== '' && (
+          <Card>
+            <AppText selectable style={styles.note}>
+              {session.note}
+            </AppText>
+          </Card>
+        )}
+        <SameDayLinks {...leafing} />
+      </Page>
+      {isAsking && <DeleteSessionDialog session={session} onClose={() => setIsAsking(false)} />}
+    </Screen>
+  );
+}
 
 export function SessionDetailScreen({
-  route,
-  navigation,
+  route: { params },
 }: StackScreenProps<StackRoutes, 'SessionDetail'>): ReactElement {
-  const session = useStoredSession(route.params.id);
-  const marginBottom = useSafeAreaInsets().bottom;
-  const [isAsking, setIsAsking] = useState(false);
-  const edit = (): void => navigation.navigate('SessionEdit', route.params);
-  return (
+  const session = useStoredSession(params.id);
+  return session ? (
+    <JournalPage session={session} activity={params.activity ?? null} />
+  ) : (
     <Screen>
-      <TopBar>
-        <Button title="Edit" icon="pencil-outline" variant="text" onPress={edit} />
-      </TopBar>
-      {session && (
-        <Page>
-          <SessionTitle session={session} />
-          {session.mood && <Chip {...entryOf(MOODS, session.mood)} />}
-          {session.activities.length > 0 ? (
-            <ActivityChips ids={session.activities} />
-          ) : (
-            <Button title={ADD_ACTIVITIES} icon="plus" variant="outlined" onPress={edit} />
-          )}
-          {session.note.trim() !== '' && (
-            <Card>
-              <AppText selectable style={styles.note}>
-                {session.note}
-              </AppText>
-            </Card>
-          )}
-          <Button
-            title="Delete"
-            variant="danger"
-            onPress={() => setIsAsking(true)}
-            style={[styles.remove, { marginBottom }]}
-          />
-        </Page>
-      )}
-      {session && isAsking && (
-        <DeleteSessionDialog session={session} onClose={() => setIsAsking(false)} />
-      )}
+      <TopBar />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   note: { fontSize: fontSize.lg },
-  remove: { alignSelf: 'center' },
 });

@@ -4,6 +4,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { ActionBar } from '../../components/common/ActionBar';
 import { Dialog } from '../../components/common/Dialog';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { TopBar } from '../../components/common/TopBar';
 import { SessionTitle } from '../../components/history/SessionTitle';
@@ -16,12 +17,11 @@ export function SessionEditScreen({
   route,
 }: StackScreenProps<StackRoutes, 'SessionEdit'>): ReactElement {
   const session = useStoredSession(route.params.id);
-  const { unsaved, edit, save, cancel, question } = useSessionEdit(route.params.id);
+  const { unsaved, isRestored, edit, save, cancel, question } = useSessionEdit(route.params.id);
   const footer = (
-    <ActionBar
-      main={{ title: 'Save', onPress: save }}
-      other={{ title: 'Cancel', onPress: cancel }}
-    />
+    <ActionBar main={{ title: 'Save', onPress: save }} other={{ title: 'Cancel', onPress: cancel }}>
+      {isRestored && <Notice message="You have unsaved changes from last time." />}
+    </ActionBar>
   );
   return (
     <Screen footer={footer}>

@@ -34,7 +34,7 @@ export function HomeScreen(): ReactElement {
             or simply rest.
           </AppText>
         )}
-        {summary?.session && <TodayCard {...summary} session={summary.session} />}
+        {summary && <TodayCard {...summary} />}
         {!isDone && startCard}
         <ReadNotices />
         <StreakCard week={week} />

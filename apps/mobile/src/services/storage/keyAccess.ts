@@ -2,15 +2,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Decoded } from './decode';
-import {
-  DELETING_KEY,
-  FORMAT_KEY,
-  FORMAT_VERSION,
-  keptKeyOf,
-  PREFIX,
-  spareKeyOf,
-  survivesDeletion,
-} from './keys';
+import { FORMAT_KEY, FORMAT_VERSION, keptKeyOf, PREFIX, spareKeyOf } from './keys';
 
 /** `text` is null if the read failed. */
 export interface KeyText {

@@ -150,7 +150,7 @@ export class Year {
     for (let first = owed(); first; first = owed()) {
       const typed = this.anyLog();
       ledger.allow(`draft ${first.id}`, logFact(typed));
-      await this.act(() => phone.app.editCheckIn(() => typed));
+      await this.act(() => phone.app.editCheckIn(first.id, () => typed));
 
       const draft = owed();
       if (!draft) return;
