@@ -3,6 +3,7 @@
 import type { ExpoConfig } from 'expo/config';
 import {
   AndroidConfig,
+  withAndroidManifest,
   withAndroidStyles,
   withGradleProperties,
   type ConfigPlugin,
@@ -49,6 +50,14 @@ const withMeasuredTextWidth: ConfigPlugin = (config) =>
     return styles;
   });
 
+/** The app is English. Under a right-to-left language its views would mirror, and its SVG not. */
+const withoutMirroring: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifest;
+  });
+
 const config: ExpoConfig = {
   name: 'Morning Routine Timer',
   slug: 'morning-routine-timer',
@@ -79,4 +88,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withMeasuredTextWidth(withLargerDatabase(config));
+export default withoutMirroring(withMeasuredTextWidth(withLargerDatabase(config)));

@@ -77,6 +77,10 @@ describe.each([
     expect(native.android.manifest.manifest.application[0]?.$['android:allowBackup']).toBe('false');
   });
 
+  test('is not mirrored under a right-to-left language', () => {
+    expect(native.android.manifest.manifest.application[0]?.$['android:supportsRtl']).toBe('false');
+  });
+
   const named = <Item extends ManifestElement>(items: Item[] | undefined, name: string) =>
     items?.find(({ $ }) => $.name === name);
 

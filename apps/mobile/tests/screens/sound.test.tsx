@@ -100,15 +100,64 @@ test('after an unplug neither a return nor the last fade plays on the speaker', 
   expect(phone.speaker.audible).toEqual([]);
 });
 
-test('a loop that reports itself unloaded is not left playing', async () => {
+test('the fade-in starts when the file has loaded', async () => {
+  phone.speaker.loadMs = 5000;
   await start();
-  act(() => phone.speaker.sounds[0].report({ isLoaded: false }));
-  await tap('Play Rain');
-  expect(phone.speaker.audible).toEqual(['rain']);
-  await tap('End early');
-  await tap('End session');
-  await wait(450);
-  expect(phone.speaker.audible).toEqual([]);
+  await wait(5000 + 1450);
+  expect(phone.speaker.volume).toBeCloseTo(0.5, 1);
+});
+
+describe('a loop that reports itself not loaded', () => {
+  const reportUnloaded = (error?: string) =>
+    act(() => phone.speaker.sounds[0].report({ isLoaded: false, error }));
+  const expectReleased = () => expect(phone.speaker.sounds[0].isLoaded).toBe(false);
+
+  beforeEach(async () => {
+    await start();
+    await wait(4000);
+  });
+
+  test('at each wrap plays on, and stops at zero', async () => {
+    for (let wraps = 0; wraps < 119; wraps += 1) {
+      reportUnloaded();
+      await pulseAfter(30_000);
+    }
+    await wait(1000);
+    expect(phone.speaker.audible).toEqual(['rain']);
+    expect(control('button', 'Mute Rain')).toBeOnTheScreen();
+    skip(30_000);
+    reportUnloaded();
+    expectReleased();
+    await wait();
+  });
+
+  test.each(['before', 'during'])('%s the last fade is let go by End session', async (when) => {
+    await tap('End early');
+    if (when === 'before') reportUnloaded();
+    await tap('End session');
+    if (when === 'during') reportUnloaded();
+    expectReleased();
+  });
+
+  test('and is then paused does not come back on the speaker', async () => {
+    reportUnloaded();
+    act(() => phone.speaker.interrupt());
+    await setAppState('active');
+    expect(phone.speaker.audible).toEqual([]);
+  });
+
+  test('and stays so shows as halted, and a tap leaves one loop', async () => {
+    reportUnloaded();
+    await wait(3000);
+    await tap('Play Rain');
+    expect(phone.speaker.audible).toEqual(['rain']);
+  });
+
+  test('with an error is let go at once', () => {
+    reportUnloaded('The player failed');
+    expectReleased();
+    expect(control('button', 'Play Rain')).toBeOnTheScreen();
+  });
 });
 
 test('the sound comes back after a relaunch in mid-session', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BlurView } from 'expo-blur';
 import {
   AccessibilityInfo,
@@ -107,8 +107,18 @@ test('a toast is queued for the screen reader, and a change of month is told', a
 test("VoiceOver's escape gesture closes a dialog", async () => {
   await open();
   await tap(/^Sound/);
-  fireEvent(control('button', 'Close'), 'accessibilityEscape');
+  // The gesture climbs native views only, and Fabric mounts a collapsable view's children beside it.
+  const escape = nearest(control('button', 'Close'), (props) =>
+    props.collapsable === false ? props.onAccessibilityEscape : undefined,
+  );
+  act(() => escape());
   expectNoText('Close');
+});
+
+test('a switch is centred on its label', async () => {
+  await open();
+  await goTo('Settings');
+  expect(control('switch', 'Chime at the end')).toHaveStyle({ alignSelf: 'center' });
 });
 
 test('a change of text size lays out all text anew, and keeps the screen', async () => {

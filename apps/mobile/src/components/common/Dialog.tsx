@@ -44,7 +44,8 @@ export function Dialog(props: DialogProps): ReactElement {
       aria-label={title}
       onRequestClose={cancel.onPress}
     >
-      <View onAccessibilityEscape={cancel.onPress} style={styles.scrim}>
+      {/* If it could be flattened, the escape gesture would never pass through it. */}
+      <View collapsable={false} onAccessibilityEscape={cancel.onPress} style={styles.scrim}>
         <Card style={[styles.card, { marginTop, marginBottom }]}>
           {holdsList ? (
             content

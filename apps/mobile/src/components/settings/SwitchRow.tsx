@@ -36,6 +36,7 @@ export function SwitchRow({ title, setting }: SwitchRowProps): ReactElement {
         onValueChange={(value) => void (didTapCount() && setIsOn(value))}
         trackColor={{ true: accent, false: muted }}
         ios_backgroundColor={muted}
+        style={styles.toggle}
       />
     </View>
   );
@@ -43,4 +44,6 @@ export function SwitchRow({ title, setting }: SwitchRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { flex: 1, minHeight: 48, justifyContent: 'center', paddingVertical: spacing.sm },
+  // On iOS a Switch aligns itself to the top.
+  toggle: { alignSelf: 'center' },
 });

@@ -8,7 +8,7 @@ import { cutShort, FADE_MS, volumeAt, type Fade } from './fade';
 import { ignore, loadSound } from './player';
 
 const PULSE_MS = { steady: 1000, fading: 100 };
-// Loading, and a browser's wrap from the loop's end to its start, are silent for an instant.
+// Loading, and the wrap from the loop's end to its start, can be silent for an instant.
 const LONGEST_GAP_MS = 700;
 
 interface LoopOptions {
@@ -27,6 +27,7 @@ export class Loop {
   private state: 'wanted' | 'stopping' | 'released' = 'wanted';
   private fade: Fade;
   private isPlaying = false;
+  private hasPlayed = false;
   private isMuted: boolean;
   private applied = { volume: 0, progressUpdateIntervalMillis: PULSE_MS.fading };
   private stepTimer?: ReturnType<typeof setTimeout>;
@@ -70,22 +71,27 @@ export class Loop {
 
   private onStatus(status: AVPlaybackStatus): void {
     if (this.state === 'released') return;
-    const wasPlaying = this.isPlaying;
     this.isPlaying = status.isLoaded && status.isPlaying;
-    if (!status.isLoaded) {
-      // On iOS the player may still be there, and playing.
-      this.release();
-    } else if (this.isPlaying) {
+    if (this.isPlaying) {
+      this.hasPlayed = true;
       clearTimeout(this.gapTimer);
+      this.gapTimer = undefined;
       this.tellHalted(false);
       this.followFade();
-    } else if (wasPlaying) {
-      // Left loaded, a loop that a phone has paused would start again by itself, on the speaker.
-      const isPaused = Platform.OS !== 'web' && !status.isBuffering && !status.didJustFinish;
-      if (isPaused) this.release();
-      else this.expectSoundSoon();
+    } else if (this.state === 'wanted' && this.isPassing(status)) {
+      this.expectSoundSoon();
+    } else {
+      this.release();
     }
     this.options.onPulse();
+  }
+
+  /** Whether a silence may be left to end by itself. */
+  private isPassing(status: AVPlaybackStatus): boolean {
+    // iOS says this, with no error, while it readies the next turn of the loop.
+    if (!status.isLoaded) return !status.error;
+    // Left loaded, a loop that a phone has paused would start again by itself, on the speaker.
+    return !this.hasPlayed || status.isBuffering || status.didJustFinish || Platform.OS === 'web';
   }
 
   /** Runs on every pulse, so a fade ends without timers. The timer only smooths it. */
@@ -104,7 +110,7 @@ export class Loop {
   }
 
   private expectSoundSoon(): void {
-    this.gapTimer = setTimeout(() => this.tellHalted(true), LONGEST_GAP_MS);
+    this.gapTimer ??= setTimeout(() => this.tellHalted(true), LONGEST_GAP_MS);
   }
 
   private tellHalted(isHalted: boolean): void {
