@@ -4,7 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { runEnding } from '../testing/histories';
 import { expect, test } from './support/app';
 import { doubleText, overflowing } from './support/layout';
-import { tour, TOUR_TIME, yearOfHistory } from './support/tour';
+import { tour, TOUR_TIME, YEAR_PLAN, yearOfHistory } from './support/tour';
 
 const SEEDS = {
   'a fresh install in a light theme': {},
@@ -80,6 +80,18 @@ test.describe('at 360 by 640', () => {
     expect(await name.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
     await page.setViewportSize({ width: 320, height: 568 });
     await expect(name).toBeHidden();
+  });
+
+  test("a failed purchase's toast leaves the terms in view", async ({ app, page }) => {
+    await app.open({ premium: YEAR_PLAN, purchaseMode: 'fail' });
+    await app.goTo('Settings');
+    await app.button(/^Plan/).tap();
+    await app.button('Buy').tap();
+    await expect(app.text(/^Couldn't complete/)).toBeInViewport({ ratio: 1 });
+    const { y, height } = (await page.getByRole('status').boundingBox())!;
+    for (const line of [/^Annual: \$/, /^Buy adds/]) {
+      expect((await app.text(line).boundingBox())?.y).toBeGreaterThan(y + height);
+    }
   });
 
   test('Start needs no scrolling', async ({ app }) => {

@@ -10,6 +10,8 @@ interface Premium {
   /** Such as "Annual · trial until 13 Jan 2027". */
   status: string;
   isRestoring: boolean;
+  /** A purchase or a restore is under way. */
+  isBusy: boolean;
   restore: () => void;
   manage: () => void;
 }
@@ -20,9 +22,11 @@ function manage(): void {
 }
 
 export function usePremium(): Premium {
+  const busyWith = usePurchaseStore((state) => state.busyWith);
   return {
     status: planText(useRecordStore((state) => state.entitlement)),
-    isRestoring: usePurchaseStore(({ busyWith }) => busyWith === 'restore'),
+    isRestoring: busyWith === 'restore',
+    isBusy: busyWith !== null,
     restore: () => transact('restore'),
     manage,
   };

@@ -4,6 +4,7 @@ import type { Entitlement, PlanId } from '@morning/rules';
 import { create } from 'zustand';
 import { now } from '../services/clock/clock';
 import { purchaseService } from '../services/purchases/purchaseService';
+import { boughtText } from '../text/plans';
 import { changeRecords } from './persistence';
 import { showToasts } from './toastStore';
 
@@ -33,7 +34,7 @@ export async function refreshEntitlement(): Promise<void> {
 function outcomeText(transaction: Transaction, reply: Entitlement | null): string {
   if (transaction !== 'restore') {
     return reply?.premium
-      ? 'Premium is unlocked'
+      ? boughtText(reply)
       : "Couldn't complete the purchase. Nothing was changed.";
   }
   if (!reply) return "Couldn't restore purchases. Please try again later.";

@@ -1,8 +1,22 @@
-/** The plan that is held, and what a purchase will do to it, in words. */
+/** Plans in words: their prices, the one that is held, and what a purchase does to it. */
 
-import { afterBuying, entryOf, PLANS, type Entitlement, type PlanId } from '@morning/rules';
+import {
+  afterBuying,
+  entryOf,
+  PLANS,
+  TRIAL_DAYS,
+  type Entitlement,
+  type PlanId,
+} from '@morning/rules';
 import { localDayOf } from '../services/clock/clock';
+import type { Offering } from '../services/purchases/purchases.types';
 import { dateText } from './dates';
+
+const PERIODS: Record<PlanId, string> = {
+  monthly: 'for one month',
+  annual: 'for one year',
+  lifetime: 'once',
+};
 
 function nameOf({ plan }: Entitlement): string {
   return plan ? entryOf(PLANS, plan).label : 'Premium';
@@ -10,6 +24,21 @@ function nameOf({ plan }: Entitlement): string {
 
 function endOf({ expiresAt }: Entitlement): string | null {
   return expiresAt && dateText(localDayOf(Date.parse(expiresAt)), 'date');
+}
+
+export function priceText({ id, price, trialAvailable }: Offering): string {
+  const cost = `${price} ${PERIODS[id]}`;
+  return trialAvailable ? `${TRIAL_DAYS}-day free trial, then ${cost}` : cost;
+}
+
+export function offerText(offering: Offering): string {
+  return `${entryOf(PLANS, offering.id).label}: ${priceText(offering)}.`;
+}
+
+export function boughtText(bought: Entitlement): string {
+  const [name, end] = [nameOf(bought), endOf(bought)];
+  if (!end) return `You have ${name}, which never ends`;
+  return `You have ${name}${bought.inTrial ? ', on trial' : ''} until ${end}`;
 }
 
 export function planText(held: Entitlement | null): string {

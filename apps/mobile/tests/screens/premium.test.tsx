@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY, MINUTE, runEnding, TODAY } from '../../../../testing/histories';
+import { touch } from '../support/finger';
 import {
   after,
   choose,
@@ -13,6 +14,7 @@ import {
   relaunch,
   setAppState,
   start,
+  stored,
   tap,
   wait,
 } from '../support/phone';
@@ -27,9 +29,10 @@ async function openPaywall() {
 test.each(['fail', 'unreachable'])(
   'a purchase in mode %s changes nothing',
   async (purchaseMode) => {
-    await open({ purchaseMode });
+    await open();
     await goTo('Stats');
     await tap('Unlock');
+    phone.disk.values.set('morning:purchaseMode', JSON.stringify(purchaseMode));
     await tap('Buy');
     expectText(/^Couldn't/);
     await tap('Close');
@@ -79,13 +82,44 @@ test('someone who never bought has nothing to verify', async () => {
   expectNoText("Can't verify purchase.");
 });
 
-test('Buy works once the service is back, and the old failure goes', async () => {
+test('without prices there is no Buy, and a double tap on Try again only loads them', async () => {
   await open({ purchaseMode: 'unreachable' });
   await openPaywall();
+  await tap('Try again');
+  expectText(/Couldn't reach the store/);
   bringServiceBack();
-  await tap('Buy');
-  expectText('Premium is unlocked');
+  expectNoText('Buy');
+  await touch(control('button', 'Try again'));
+  await touch(control('button', 'Buy'));
+  expect(stored('purchases')).toBeNull();
   expectNoText(/Couldn't/);
+  expectText('Annual: 7-day free trial, then $19.99 for one year.');
+  await tap('Buy');
+  expectText('You have Annual, on trial until 13 Jan 2027');
+});
+
+test('Buy is disabled until the prices have come', async () => {
+  await open();
+  phone.disk.holdUp = () => after(200);
+  await openPaywall();
+  expect(control('button', 'Buy')).toBeDisabled();
+  await wait(1000);
+  expect(control('button', 'Buy')).toBeEnabled();
+});
+
+test('with a slow service, Restore and Buy each disable the other', async () => {
+  await open({ purchaseMode: 'slow' });
+  await openPaywall();
+  await tap('Restore');
+  expect(control('button', 'Buy')).toBeDisabled();
+  await wait(3000);
+  await choose(/^Lifetime/);
+  await tap('Buy');
+  expect(control('button', 'Restore')).toBeDisabled();
+  await tap('Close');
+  expect(control('button', 'Restore purchases')).toBeDisabled();
+  await wait(3000);
+  expectText('You have Lifetime, which never ends');
 });
 
 test('Monthly bought during Annual is added to its end, once', async () => {
@@ -99,6 +133,7 @@ test('Monthly bought during Annual is added to its end, once', async () => {
   await wait();
   act(() => onClick());
   await wait(1000);
+  expectText('You have Monthly until 6 Feb 2028');
   expectText('Monthly · until 6 Feb 2028');
 });
 

@@ -23,7 +23,8 @@ export function ActionBar({ main, other, children }: ActionBarProps): ReactEleme
       {children}
       <View style={layout.row}>
         <Button variant="quiet" {...other} />
-        <Button {...main} style={layout.fill} />
+        {/* Another title is another control, so a double tap on Try again cannot buy. */}
+        <Button key={main.title} {...main} style={layout.fill} />
       </View>
     </View>
   );

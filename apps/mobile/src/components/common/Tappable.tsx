@@ -19,12 +19,18 @@ export function Tappable({ label, style, ...rest }: TappableProps): ReactElement
       {...(rest.role !== 'button' && choiceKeyProps)}
       {...rest}
       aria-label={label}
-      style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.faded]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET, minWidth: MIN_TARGET },
-  faded: { opacity: 0.6 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
 });

@@ -1,39 +1,31 @@
 /** The three plans, with the prices and trials that the purchase service gives. */
 
-import { PLANS, TRIAL_DAYS, type PlanId } from '@morning/rules';
+import { PLANS } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { PlanChoice } from '../../hooks/usePaywall';
+import { priceText } from '../../text/plans';
 import { joinParts } from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { CheckRow } from '../common/CheckRow';
 import { layout } from '../common/layout';
 
-const PERIODS: Record<PlanId, string> = {
-  monthly: 'for one month',
-  annual: 'for one year',
-  lifetime: 'once',
-};
 const HELD = 'Your plan';
 
-function termsOf(offering: PlanChoice['offerings'][number] | undefined): string {
-  if (!offering) return 'Price unavailable';
-  const price = `${offering.price} ${PERIODS[offering.id]}`;
-  return offering.trialAvailable ? `${TRIAL_DAYS}-day free trial, then ${price}` : price;
-}
-
 export function PlanPicker({
-  offerings,
+  prices,
   plan,
   choosePlan,
   heldPlan,
   isBuying,
 }: PlanChoice): ReactElement {
+  const noPrice = prices.isLoading ? 'Loading the price…' : 'Price unavailable';
   return (
     <View role="radiogroup" aria-label="Plan" style={layout.stack}>
       {PLANS.map(({ id, label }) => {
-        const terms = termsOf(offerings.find((offering) => offering.id === id));
+        const offering = prices.offerings.find((each) => each.id === id);
+        const terms = offering ? priceText(offering) : noPrice;
         return (
           <CheckRow
             key={id}

@@ -12,7 +12,7 @@ import { GroupBlock, SettingsGroup } from './SettingsGroup';
 
 export function PremiumGroup(): ReactElement {
   const navigation = useNavigation();
-  const { status, isRestoring, restore, manage } = usePremium();
+  const { status, isRestoring, isBusy, restore, manage } = usePremium();
   const hasFreezes = !useIsLocked(FREEZES);
   const freezesLeft = useFreezesLeft();
   return (
@@ -26,6 +26,7 @@ export function PremiumGroup(): ReactElement {
       <ListRow
         title="Restore purchases"
         value={isRestoring ? 'Restoring…' : ''}
+        disabled={isBusy}
         onPress={restore}
       />
       <ListRow title="Manage subscription" onPress={manage} />

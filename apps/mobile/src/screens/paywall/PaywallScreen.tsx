@@ -16,24 +16,19 @@ import { usePaywall } from '../../hooks/usePaywall';
 import { usePremium } from '../../hooks/usePremium';
 
 export function PaywallScreen({ route }: StackScreenProps<StackRoutes, 'Paywall'>): ReactElement {
-  const { effect, cannotVerify, buy, ...choice } = usePaywall(route.params?.wanted);
+  const { cannotVerify, terms, action, ...choice } = usePaywall(route.params?.wanted);
   const { status, isRestoring, restore } = usePremium();
   const leave = useLeave();
-  const canBuy = choice.heldPlan !== 'lifetime';
   const footer = (
     <ActionBar
-      main={
-        canBuy
-          ? { title: 'Buy', onPress: buy, busy: choice.isBuying }
-          : { title: 'Done', onPress: leave }
-      }
-      other={{ title: 'Restore', onPress: restore, busy: isRestoring }}
+      main={action}
+      other={{ title: 'Restore', onPress: restore, busy: isRestoring, disabled: choice.isBuying }}
     >
-      {canBuy && effect && (
-        <AppText variant="smallLabel" centered maxFontSizeMultiplier={1.5}>
-          {effect}
+      {terms.map((line) => (
+        <AppText key={line} variant="smallLabel" centered maxFontSizeMultiplier={1.3}>
+          {line}
         </AppText>
-      )}
+      ))}
     </ActionBar>
   );
   return (
@@ -46,7 +41,7 @@ export function PaywallScreen({ route }: StackScreenProps<StackRoutes, 'Paywall'
         />
         {cannotVerify && <Notice message="Can't verify purchase." />}
         <Benefits />
-        {canBuy && <PlanPicker {...choice} />}
+        {choice.heldPlan !== 'lifetime' && <PlanPicker {...choice} />}
         <AppText variant="small" tone="muted" centered>
           This release charges no money and does not renew. Buying only unlocks premium on this
           device.
