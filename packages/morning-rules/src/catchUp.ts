@@ -5,7 +5,7 @@ import { findSession, withSession } from './history';
 import { awardsDue, milestonesAhead } from './milestones';
 import type { Moment, Records } from './records.types';
 import { currentDrafts } from './sessionLog';
-import { streaksOf } from './streak';
+import { streaksNow } from './streak';
 import { deadlineOf, endSession, isCompleted, isRunning } from './timer';
 
 function settleRunning(records: Records, now: number): Records {
@@ -26,7 +26,7 @@ function settleRunning(records: Records, now: number): Records {
 }
 
 function raiseBestStreak(records: Records, moment: Moment): Records {
-  const { longest } = streaksOf(records, moment);
+  const { longest } = streaksNow(records, moment);
   if (longest <= (records.settings.bestStreak ?? 0)) return records;
   return { ...records, settings: { ...records.settings, bestStreak: longest } };
 }

@@ -9,7 +9,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Day, Month } from './records.types';
 
 export const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 const ZERO = '0'.charCodeAt(0);
 
 function toDay(date: Date): Day {
@@ -60,12 +60,12 @@ export function daysOfMonth(month: Month): Day[] {
   return daysFrom(`${month}-01`, getDaysInMonth(parseISO(month)));
 }
 
-function twoDigits(text: string, at: number): number {
+function digitPairAt(text: string, at: number): number {
   return (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
 }
 
 /** Days since 1970-01-01. Streaks need it for every session, where parsing would be too slow. */
 export function dayNumber(day: Day): number {
-  const year = twoDigits(day, 0) * 100 + twoDigits(day, 2);
-  return Date.UTC(year, twoDigits(day, 5) - 1, twoDigits(day, 8)) / MS_PER_DAY;
+  const year = digitPairAt(day, 0) * 100 + digitPairAt(day, 2);
+  return Date.UTC(year, digitPairAt(day, 5) - 1, digitPairAt(day, 8)) / MS_PER_DAY;
 }

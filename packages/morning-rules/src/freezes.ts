@@ -2,7 +2,7 @@
 
 import { monthOf, shiftDay, wallClockAt } from './days';
 import type { Day, DayRecords, Entitlement, Moment, Month, StreakFreeze } from './records.types';
-import { countedDays, isCounted, streaksOn } from './streak';
+import { countedDays, isCounted, streaksThrough } from './streak';
 
 export const FREEZES_PER_MONTH = 2;
 
@@ -32,7 +32,7 @@ export function coverMissedDays(
   { first, until }: { first: Day; until: Day },
   { now, today }: Moment,
 ): readonly StreakFreeze[] {
-  if (first >= until || streaksOn({ sessions, freezes }, first).current === 0) return freezes;
+  if (first >= until || streaksThrough({ sessions, freezes }, first).current === 0) return freezes;
   const counted = countedDays(sessions, first, until);
   for (let day = first; day < until; day = shiftDay(day, 1)) {
     const held = freezes.find(({ coveredDate }) => coveredDate === day);

@@ -1,8 +1,9 @@
 /** What premium unlocks, and how long its cached status is trusted. */
 
+import { MS_PER_DAY } from './days';
 import type { CachedEntitlement } from './records.types';
 
-const TRUST_MS = 7 * 86_400_000;
+const TRUST_MS = 7 * MS_PER_DAY;
 
 export interface Gated {
   premium: boolean;

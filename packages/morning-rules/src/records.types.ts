@@ -1,7 +1,6 @@
 /** The records that the app keeps. */
 
-import type { ActivityId, MoodId, PlanId, SessionLength, SoundId } from './catalog';
-import type { Settings } from './settings';
+import type { ActivityId, MoodId, PlanId, SessionLength, SoundId, ThemeId } from './catalog';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string;
@@ -47,6 +46,19 @@ export interface StreakFreeze {
 export interface MilestoneAward {
   hours: number;
   reachedAt: Instant;
+}
+
+export interface Settings {
+  defaultMinutes: SessionLength;
+  weeklyGoal: number;
+  themeId: ThemeId;
+  soundId: SoundId | null;
+  chimeOn: boolean;
+  followSilentSwitch: boolean;
+  bestStreak: number;
+  lastStreakCheckDate: Day | null;
+  /** Keeps a muted session quiet after a relaunch. */
+  mutedSessionId: string | null;
 }
 
 export interface Entitlement {

@@ -1,21 +1,8 @@
-/** Each setting's type and default, and the settings that are in force. */
+/** Each setting's default, and the settings that are in force. */
 
-import { entryOf, SOUNDS, THEMES, type SessionLength, type SoundId, type ThemeId } from './catalog';
+import { entryOf, SOUNDS, THEMES } from './catalog';
 import { isLocked } from './premium';
-import type { CachedEntitlement, Day } from './records.types';
-
-export interface Settings {
-  defaultMinutes: SessionLength;
-  weeklyGoal: number;
-  themeId: ThemeId;
-  soundId: SoundId | null;
-  chimeOn: boolean;
-  followSilentSwitch: boolean;
-  bestStreak: number;
-  lastStreakCheckDate: Day | null;
-  /** Keeps a muted session quiet after a relaunch. */
-  mutedSessionId: string | null;
-}
+import type { CachedEntitlement, Settings } from './records.types';
 
 export const DEFAULT_SETTINGS: Settings = {
   defaultMinutes: 60,

@@ -16,7 +16,7 @@ const BRIDGED = 1;
 const COUNTED = 2;
 
 /** Today, frozen days and a running session's start date bridge a run and add nothing to it. */
-export function streaksOn({ sessions, freezes }: DayRecords, today: Day): Streaks {
+export function streaksThrough({ sessions, freezes }: DayRecords, today: Day): Streaks {
   let earliest = today;
   for (const { localDate } of sessions) if (localDate < earliest) earliest = localDate;
 
@@ -51,8 +51,8 @@ export function latestDay(sessions: readonly Session[], moment: Moment): Day {
   return laterOf(newest?.localDate ?? moment.today, moment.today);
 }
 
-export function streaksOf(records: DayRecords, moment: Moment): Streaks {
-  return streaksOn(records, latestDay(records.sessions, moment));
+export function streaksNow(records: DayRecords, moment: Moment): Streaks {
+  return streaksThrough(records, latestDay(records.sessions, moment));
 }
 
 /** The days from `first` to `last`, both included, that have a completed session. */
@@ -70,5 +70,5 @@ export function isCounted(sessions: readonly Session[], day: Day): boolean {
 
 /** The place in its streak that a completed session would give the day. Null if it has one. */
 export function streakDayAtStake(records: DayRecords, day: Day): number | null {
-  return isCounted(records.sessions, day) ? null : streaksOn(records, day).current + 1;
+  return isCounted(records.sessions, day) ? null : streaksThrough(records, day).current + 1;
 }

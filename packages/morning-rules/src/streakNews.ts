@@ -3,9 +3,8 @@
 import { monthOf, shiftDay, wallClockAt } from './days';
 import { coverEnds, freezesLeft, frozenDays } from './freezes';
 import { sessionsSince } from './history';
-import type { Day, DayRecords, Entitlement, Moment } from './records.types';
-import type { Settings } from './settings';
-import { isCounted, latestDay, streaksOn, type Streaks } from './streak';
+import type { Day, DayRecords, Entitlement, Moment, Settings } from './records.types';
+import { isCounted, latestDay, streaksThrough, type Streaks } from './streak';
 import { isCompleted } from './timer';
 
 export interface StreakRecords
@@ -81,7 +80,7 @@ function outlookOf(
 
 export function streakNews(records: StreakRecords, moment: Moment): StreakNews {
   const day = latestDay(records.sessions, moment);
-  const streaks = streaksOn(records, day);
+  const streaks = streaksThrough(records, day);
   const frozen = frozenToday(records, moment);
   return {
     streak: streaks.current,

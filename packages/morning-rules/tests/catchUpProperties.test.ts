@@ -5,7 +5,7 @@ import {
   daysFrom,
   isCompleted,
   monthOf,
-  streaksOf,
+  streaksNow,
   type Day,
   type Records,
   type Session,
@@ -66,7 +66,7 @@ describe('over any run of days', () => {
 
   test('the best streak never falls, nor lags the current one', () => {
     forEachOpening((before, after, today) => {
-      const { current } = streaksOf(after, momentOn(today));
+      const { current } = streaksNow(after, momentOn(today));
       expect(after.settings.bestStreak ?? 0).toBeGreaterThanOrEqual(
         Math.max(before.settings.bestStreak ?? 0, current),
       );

@@ -1,6 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { runEnding, sessionOn, TODAY } from '../../../testing/histories';
-import { barFill, lastSevenDays, streaksOf, weekProgress, type Session } from '../src';
+import { barFill, lastSevenDays, streaksNow, weekProgress, type Session } from '../src';
 import { freezeOn, momentOn, recordsOf } from './support/records';
 
 const YESTERDAY = '2027-01-05';
@@ -51,14 +51,14 @@ describe('the streak', () => {
     ],
     ['leaves out days to come', runEnding('2027-01-09', 4), 1, 1],
   ])('%s', (_, sessions, current, longest) => {
-    expect(streaksOf(recordsOf(sessions), momentOn())).toMatchObject({ current, longest });
+    expect(streaksNow(recordsOf(sessions), momentOn())).toMatchObject({ current, longest });
   });
 
   test('is bridged by a frozen day, which adds nothing', () => {
     const records = recordsOf([sessionOn(TODAY), sessionOn(MONDAY)], null, {
       freezes: [freezeOn(YESTERDAY)],
     });
-    expect(streaksOf(records, momentOn()).current).toBe(2);
+    expect(streaksNow(records, momentOn()).current).toBe(2);
   });
 
   test.each([
@@ -66,7 +66,7 @@ describe('the streak', () => {
     ['a leap day', '2028-03-01', 3],
     ['a whole year', '2026-12-31', 365],
   ])('runs through %s', (_, last, days) => {
-    expect(streaksOf(recordsOf(runEnding(last, days)), momentOn(last))).toEqual({
+    expect(streaksNow(recordsOf(runEnding(last, days)), momentOn(last))).toEqual({
       current: days,
       longest: days,
       longestEarlier: 0,

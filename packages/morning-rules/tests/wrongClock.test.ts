@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import { sessionOn } from '../../../testing/histories';
-import { freezesLeft, monthOf, shiftDay, streaksOf, withSession, type Records } from '../src';
+import { freezesLeft, monthOf, shiftDay, streaksNow, withSession, type Records } from '../src';
 import { momentOn, openOn, PREMIUM, recordsOf } from './support/records';
 
 const FIRST_DAY = '2026-12-10';
@@ -34,7 +34,7 @@ function live(records: Records, days: Step[], wrong?: { before: number; error: n
     }
     return {
       today,
-      streak: streaksOf(records, momentOn(today)).current,
+      streak: streaksNow(records, momentOn(today)).current,
       best: records.settings.bestStreak,
       left: freezesLeft(records, monthOf(today), today),
     };

@@ -1,6 +1,6 @@
 /** What the Check-in screen shows and does. */
 
-import { streaksOn, type LogEdit, type Session } from '@morning/rules';
+import { streaksThrough, type LogEdit, type Session } from '@morning/rules';
 import { useCallback, useMemo, useState } from 'react';
 import { closeCheckIn, editCheckIn } from '../store/checkInActions';
 import { selectCheckIn, useRecordStore } from '../store/recordStore';
@@ -22,7 +22,7 @@ export function useCheckIn(): CheckIn | null {
   const records = useDayRecords();
   const { id = '', localDate: day } = draft ?? {};
   const edit = useCallback((change: LogEdit) => editCheckIn(id, change), [id]);
-  const streakDay = useMemo(() => (day ? streaksOn(records, day).current : 0), [records, day]);
+  const streakDay = useMemo(() => (day ? streaksThrough(records, day).current : 0), [records, day]);
   if (!draft) return null;
   return {
     draft,

@@ -7,7 +7,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { fontFamily } from '../constants/theme';
-import { openRecords, startApp } from '../store/lifecycle';
+import { loadAndCatchUp, startApp } from '../store/lifecycle';
 import { useRecordStore, type RecordState } from '../store/recordStore';
 
 const FONTS = {
@@ -22,5 +22,5 @@ export function useLaunch(): { phase: RecordState['phase']; retry: () => void } 
   const phase = useRecordStore((state) => state.phase);
   useEffect(startApp, []);
   // A morning in the system's font is better than none.
-  return { phase: hasFonts || fontError ? phase : 'loading', retry: openRecords };
+  return { phase: hasFonts || fontError ? phase : 'loading', retry: loadAndCatchUp };
 }

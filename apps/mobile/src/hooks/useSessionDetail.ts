@@ -3,7 +3,7 @@
 import {
   findSession,
   neighboursOf,
-  streaksOf,
+  streaksNow,
   withoutSession,
   type ActivityId,
   type Neighbours,
@@ -55,8 +55,8 @@ export function useDeletion({ id }: Session): Deletion {
   const moment = useMoment();
   const sessions = withoutSession(records.sessions, id);
   return {
-    streakBefore: streaksOf(records, moment).current,
-    streakAfter: streaksOf({ ...records, sessions }, moment).current,
+    streakBefore: streaksNow(records, moment).current,
+    streakAfter: streaksNow({ ...records, sessions }, moment).current,
     confirm: () => {
       deleteSession(id);
       leave();

@@ -1,7 +1,7 @@
 /** What the user has to be told about reads and writes that failed. */
 
 import type { ReadFault } from '@morning/rules';
-import { openRecords } from '../store/lifecycle';
+import { loadAndCatchUp } from '../store/lifecycle';
 import { acknowledgeDamage, retryWrites } from '../store/persistence';
 import { useRecordStore } from '../store/recordStore';
 import { dateText } from '../text/dates';
@@ -58,7 +58,7 @@ export function useReadProblems(): Problem[] {
     problems.push(
       retryable(
         `Some records couldn't be read (${unavailable}). They are left as they are, and new mornings are still saved.`,
-        openRecords,
+        loadAndCatchUp,
       ),
     );
   }

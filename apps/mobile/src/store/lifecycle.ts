@@ -5,7 +5,7 @@ import { currentMoment, now } from '../services/clock/clock';
 import { isInForeground, onForeground } from '../services/device/foreground';
 import { onOtherWriter } from '../services/storage/otherWriters';
 import { catchUpWithClock } from './clockActions';
-import { loadRecords } from './persistence';
+import { copyStorageToMemory } from './persistence';
 import { refreshEntitlement } from './purchaseStore';
 import { useRecordStore } from './recordStore';
 import { followSession, pollSound, stopSound } from './soundStore';
@@ -17,15 +17,15 @@ async function confirmPlan(): Promise<void> {
   if (settings.lastStreakCheckDate !== moment.today) catchUpWithClock({ isPlanUnconfirmed: false });
 }
 
-function onOpen(): void {
+function resume(): void {
   if (useRecordStore.getState().phase !== 'ready') return;
   catchUpWithClock();
   pollSound();
   void confirmPlan();
 }
 
-export async function openRecords(): Promise<void> {
-  if (!(await loadRecords())) return;
+export async function loadAndCatchUp(): Promise<void> {
+  if (!(await copyStorageToMemory())) return;
   // Before `ready`, so that a session that ran out meanwhile never shows or sounds.
   catchUpWithClock();
   useRecordStore.setState({ phase: 'ready' });
@@ -44,7 +44,7 @@ function watchForNewDay(): () => void {
   function wait(): void {
     timer = setTimeout(
       () => {
-        if (isInForeground() && hasDayOrZoneChanged()) onOpen();
+        if (isInForeground() && hasDayOrZoneChanged()) resume();
         wait();
       },
       MS_PER_MINUTE - (now() % MS_PER_MINUTE),
@@ -59,10 +59,10 @@ export function startApp(): () => void {
   const stops = [
     useRecordStore.subscribe(followSession),
     stopSound,
-    onForeground(onOpen),
-    onOtherWriter(() => void loadRecords()),
+    onForeground(resume),
+    onOtherWriter(() => void copyStorageToMemory()),
     watchForNewDay(),
   ];
-  void openRecords();
+  void loadAndCatchUp();
   return () => stops.forEach((stop) => stop());
 }

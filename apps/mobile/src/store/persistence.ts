@@ -4,7 +4,7 @@ import type { Records } from '@morning/rules';
 import { eraseAllBut, finishDeletion } from '../services/storage/deletion';
 import { NewerFormatError } from '../services/storage/keyAccess';
 import { DELETING_KEY } from '../services/storage/keys';
-import { readTexts, recordsFrom } from '../services/storage/readRecords';
+import { adoptAsRecords, readTexts } from '../services/storage/readRecords';
 import { writeOf, writesSince } from '../services/storage/recordWrites';
 import { WriteQueue, type Write } from '../services/storage/writeQueue';
 import { NO_RECORDS, useRecordStore } from './recordStore';
@@ -68,7 +68,7 @@ export function acknowledgeDamage(): void {
 }
 
 /** Resolves to whether memory now holds what storage does. */
-export async function loadRecords(): Promise<boolean> {
+export async function copyStorageToMemory(): Promise<boolean> {
   // Storage is behind memory while a write waits, and if a change is made during the read.
   await queue.flush();
   if (!queue.isEmpty) return false;
@@ -77,7 +77,7 @@ export async function loadRecords(): Promise<boolean> {
   try {
     const texts = await readTexts();
     if (writesSince(before, getState).length > 0) return false;
-    setState(recordsFrom(texts));
+    setState(adoptAsRecords(texts));
     // After launch the mark can only be another browser tab's, which finishes by itself.
     if (isLaunch && texts.has(DELETING_KEY)) queue.add([erasure]);
     return true;

@@ -49,14 +49,14 @@ export function briefDayText(day: Day, today: Day): string {
   return dateText(day, yearOf(day) === yearOf(today) ? 'dayAndMonth' : 'date');
 }
 
-export function twoDigits(value: number): string {
+export function zeroPadded(value: number): string {
   return String(value).padStart(2, '0');
 }
 
 export function timeText(time: number, utcOffsetMinutes = utcOffsetAt(time)): string {
   const { hour, minute } = wallClockAt(time, utcOffsetMinutes);
-  if (HAS_24_HOUR_CLOCK) return `${hour}:${twoDigits(minute)}`;
-  return `${hour % 12 || 12}:${twoDigits(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
+  if (HAS_24_HOUR_CLOCK) return `${hour}:${zeroPadded(minute)}`;
+  return `${hour % 12 || 12}:${zeroPadded(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** As the clock read where the session took place. */

@@ -5,7 +5,7 @@ import {
   byNewest,
   catchUp,
   monthOf,
-  streaksOf,
+  streaksNow,
   type CachedEntitlement,
   type Day,
   type Moment,
@@ -54,4 +54,4 @@ export function openOn(records: Records, today = TODAY, time = '12:00', faults: 
 
 export const frozenDays = ({ freezes }: Pick<Records, 'freezes'>) =>
   freezes.map(({ coveredDate }) => coveredDate);
-export const streakIn = (records: Records) => streaksOf(records, momentOn()).current;
+export const streakIn = (records: Records) => streaksNow(records, momentOn()).current;

@@ -4,9 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLUMN_WIDTH } from '../../constants/theme';
-import { usePaletteInForce } from '../../hooks/useLight';
 import { useSystemColours } from '../../hooks/useSystemColours';
-import { ThemeContext } from '../../hooks/useTheme';
+import { ThemeContext, usePaletteInForce } from '../../hooks/useTheme';
 import { FontScaleContext } from './AppText';
 import { Veil } from './Veil';
 

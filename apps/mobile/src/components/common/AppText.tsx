@@ -34,7 +34,6 @@ export function AppText({
 }
 
 const variants = StyleSheet.create({
-  figure: { fontFamily: fontFamily.bold, fontSize: fontSize.xxxl },
   title: { fontFamily: fontFamily.bold, fontSize: fontSize.xxl },
   action: { fontFamily: fontFamily.bold, fontSize: fontSize.lg },
   heading: { fontFamily: fontFamily.semibold, fontSize: fontSize.lg },

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { DIMMED_PALETTE } from '../../constants/theme';
-import { useVeilOpacity } from '../../hooks/useLight';
+import { useVeilOpacity } from '../../hooks/useDimming';
 
 export function Veil(): ReactElement | null {
   const opacity = useVeilOpacity();

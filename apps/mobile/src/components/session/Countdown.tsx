@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // The ring without its animated wrapper, which hands a browser's SVG an attribute that it rejects.
 import { ProgressCircle } from 'react-native-progress/Circle';
 import { fontFamily, spacing } from '../../constants/theme';
-import { twoDigits } from '../../text/dates';
+import { zeroPadded } from '../../text/dates';
 import { countText } from '../../text/wording';
 import { useTimeLeft } from '../../hooks/useRunningSession';
 import { useTheme } from '../../hooks/useTheme';
@@ -25,7 +25,7 @@ interface CountdownProps {
 /** A bare string, so that each second changes one text node and renders nothing else. */
 function Digits({ session }: Pick<CountdownProps, 'session'>): string {
   const seconds = useTimeLeft(session, SECOND_MS) / SECOND_MS;
-  return `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`;
+  return `${zeroPadded(Math.floor(seconds / 60))}:${zeroPadded(seconds % 60)}`;
 }
 
 export function Countdown({ session, endsAt }: CountdownProps): ReactElement {

@@ -2,7 +2,7 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDimming } from '../../hooks/useLight';
+import { useDimming } from '../../hooks/useDimming';
 import { onTouchDown } from '../../hooks/useTapGuard';
 import { layout } from '../common/layout';
 

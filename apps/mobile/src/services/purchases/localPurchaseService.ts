@@ -13,7 +13,7 @@ import { Linking, Platform } from 'react-native';
 import { z } from 'zod/v3';
 import { now } from '../clock/clock';
 import { decodeOne } from '../storage/decode';
-import { listKeys, openText, readText, writeValue } from '../storage/keyAccess';
+import { listKeys, decodeAndProtect, readText, writeValue } from '../storage/keyAccess';
 import { mainKeyOf, PURCHASE_MODE_KEY, PURCHASES_KEY } from '../storage/keys';
 import { isEntitlement } from '../storage/schemas';
 import type { PurchaseService } from './purchases.types';
@@ -41,7 +41,7 @@ async function connect(call: 'prices' | 'status' | 'transaction'): Promise<void>
 async function readRecord(): Promise<{ record: Entitlement | null; isUnreadable: boolean }> {
   const keys = (await listKeys()).filter((key) => mainKeyOf(key) === PURCHASES_KEY);
   const record = (await Promise.all(keys.map(readText)))
-    .map((stored) => openText(stored, (text) => decodeOne(text, isEntitlement))?.value)
+    .map((stored) => decodeAndProtect(stored, (text) => decodeOne(text, isEntitlement))?.value)
     .findLast(Boolean);
   return { record: record ?? null, isUnreadable: !record && keys.length > 0 };
 }

@@ -43,7 +43,7 @@ export function knownKeys(): string[] {
 }
 
 /** Decodes a text, and from now on protects whatever part of it did not load. */
-export function openText<Value>(
+export function decodeAndProtect<Value>(
   { key, text }: KeyText,
   decode: (text: string, key: string) => Decoded<Value>,
 ): Decoded<Value> | null {

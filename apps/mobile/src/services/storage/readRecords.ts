@@ -3,7 +3,7 @@
 import { byNewest, type Month, type ReadFault, type Records, type Session } from '@morning/rules';
 import { decodeFields, decodeList, decodeOne, type Decoded } from './decode';
 import { withoutDeleted } from './deletion';
-import { knownKeys, listKeys, openText, readText, type KeyText } from './keyAccess';
+import { knownKeys, listKeys, decodeAndProtect, readText, type KeyText } from './keyAccess';
 import { keyOf, mainKeyOf } from './keys';
 import { isAward, isEntitlement, isFreeze, settingSchemas } from './schemas';
 import { isSession } from './sessionGuard';
@@ -36,7 +36,7 @@ function join<Item>(lists: Item[][], identity: keyof Item): Item[] {
 }
 
 /** Call only for texts that are to become the app's memory: later writes rely on it. */
-export function recordsFrom(texts: StoredTexts): Records & { faults: ReadFault[] } {
+export function adoptAsRecords(texts: StoredTexts): Records & { faults: ReadFault[] } {
   const faults: ReadFault[] = [];
   const sessionIds = new Set<unknown>();
 
@@ -46,7 +46,7 @@ export function recordsFrom(texts: StoredTexts): Records & { faults: ReadFault[]
     month?: Month,
   ): Value[] {
     return (texts.get(keyOf(part, month)) ?? []).flatMap((text) => {
-      const opened = openText(text, decode);
+      const opened = decodeAndProtect(text, decode);
       if (!opened?.isWhole) faults.push({ part, month, kind: opened ? 'damaged' : 'unavailable' });
       return opened ? [opened.value] : [];
     });

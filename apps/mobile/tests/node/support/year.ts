@@ -6,7 +6,7 @@ import {
   isRunning,
   MOODS,
   SESSION_LENGTHS,
-  streaksOf,
+  streaksNow,
   type Session,
   type SessionLog,
 } from '@morning/rules';
@@ -94,7 +94,7 @@ export class Year {
       expect({
         seed,
         today: phone.state.moment.today,
-        streak: streaksOf(phone.state, phone.state.moment).current,
+        streak: streaksNow(phone.state, phone.state.moment).current,
         best: settings.bestStreak ?? 0,
         frozen: freezes.map(({ coveredDate }) => coveredDate).sort(),
         awards: awards.map(({ hours }) => hours).sort((a, b) => a - b),

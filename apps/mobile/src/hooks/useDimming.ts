@@ -2,10 +2,8 @@
 
 import { useEffect } from 'react';
 import { Animated, Platform } from 'react-native';
-import { DIMMED_PALETTE, PALETTES, type Palette } from '../constants/theme';
 import { onForeground } from '../services/device/foreground';
 import { brighten, brightenForAWhile, useLight } from '../store/lightStore';
-import { useSetting } from './useRecords';
 
 const BRIGHTEN_MS = 1500;
 const DARKEST_VEIL = 0.9;
@@ -21,11 +19,6 @@ useLight.subscribe((light) => {
     useNativeDriver: Platform.OS !== 'web',
   }).start(({ finished }) => finished && useLight.setState('bright'));
 });
-
-export function usePaletteInForce(): Palette {
-  const chosen = PALETTES[useSetting('themeId')];
-  return useLight((light) => light === 'dimmed') ? DIMMED_PALETTE : chosen;
-}
 
 export function useVeilOpacity(): Animated.Value | null {
   return useLight() === 'brightening' ? veilOpacity : null;
