@@ -1,9 +1,21 @@
 /** The toasts that are showing, and clearing them once the user has moved on. */
 
-import { useToastStore, type Toast } from '../store/toastStore';
+import { useId } from 'react';
+import { clearToasts, useToastStore, type Toast } from '../store/toastStore';
 
-export { clearToasts, type Toast } from '../store/toastStore';
+export { clearToasts, type Toast };
+
+let lastUsed: string | undefined;
 
 export function useToasts(): Toast[] {
   return useToastStore((state) => state.toasts);
+}
+
+/** For a control to call as it acts. A repeated tap leaves the toast that the first one raised. */
+export function useClearOthersToasts(): () => void {
+  const control = useId();
+  return () => {
+    if (control !== lastUsed) clearToasts();
+    lastUsed = control;
+  };
 }

@@ -4,14 +4,15 @@ import type { ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { clearToasts } from '../../hooks/useToasts';
+import { useClearOthersToasts } from '../../hooks/useToasts';
 
 export function GuardedPressable({ onPress, ...rest }: PressableProps): ReactElement {
   const { touchProps, counts } = useTapGuard();
+  const clearOthersToasts = useClearOthersToasts();
   function press(event: GestureResponderEvent): void {
     if (!counts(event)) return;
     // The user has moved on, and a toast must not seem to speak of what comes next.
-    clearToasts();
+    clearOthersToasts();
     onPress?.(event);
   }
   return <Pressable {...rest} {...touchProps} onPress={press} />;
