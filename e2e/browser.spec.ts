@@ -45,7 +45,7 @@ test('a covered tab is out of reach of the keyboard and screen readers', async (
 });
 
 test('a new theme reaches the tabs, the screens over them and the toasts', async ({ app }) => {
-  const [text, raised] = ['rgb(240, 241, 250)', 'rgb(46, 51, 88)'];
+  const [text, raised] = ['rgb(240, 241, 250)', 'rgb(72, 70, 137)'];
   await app.open({ premium: true });
   await app.goTo('Settings');
   await app.radio('Midnight').tap();

@@ -31,6 +31,9 @@ export interface Palette extends Record<ActivityId, string> {
   accent: string;
   onAccent: string;
   tint: string;
+  /** The text colour, or on a dark theme a raised tint: a pale pill would glare. */
+  toast: string;
+  onToast: string;
   danger: string;
 }
 
@@ -43,6 +46,7 @@ export function washOf(palette: Palette, tone: Tone): string {
 
 const LIGHT = {
   scheme: 'light',
+  onToast: '#FFFFFF',
   danger: '#B42318',
   stretched: '#B35A00',
   meditated: '#8650D2',
@@ -53,6 +57,7 @@ const LIGHT = {
 
 const DARK = {
   scheme: 'dark',
+  onToast: '#F5F5F8',
   danger: '#FF9F96',
   stretched: '#F6B25E',
   meditated: '#C6A4FF',
@@ -73,6 +78,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     accent: '#5548CC',
     onAccent: '#FFFFFF',
     tint: '#EEEBFF',
+    toast: '#1A202C',
   },
   'morning-sand': {
     ...LIGHT,
@@ -85,6 +91,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     accent: '#96480F',
     onAccent: '#FFFFFF',
     tint: '#FCEFDC',
+    toast: '#2A2118',
   },
   'sage-mist': {
     ...LIGHT,
@@ -97,6 +104,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     accent: '#276749',
     onAccent: '#FFFFFF',
     tint: '#E4F2E8',
+    toast: '#17241C',
   },
   midnight: {
     ...DARK,
@@ -109,6 +117,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     accent: '#AFA8FF',
     onAccent: '#14123A',
     tint: '#2A2A5A',
+    toast: '#484689',
   },
   'rose-quartz': {
     ...DARK,
@@ -121,6 +130,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     accent: '#F5A9C4',
     onAccent: '#33101F',
     tint: '#4A2536',
+    toast: '#764058',
   },
   'deep-ocean': {
     ...DARK,
@@ -133,6 +143,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
     accent: '#6FD6DE',
     onAccent: '#04252B',
     tint: '#123D49',
+    toast: '#1E6070',
   },
 };
 
@@ -148,4 +159,6 @@ export const DIMMED_PALETTE: Palette = {
   accent: '#80808C',
   onAccent: '#000000',
   tint: '#0A0A0D',
+  toast: '#0A0A0D',
+  onToast: '#8E8E9A',
 };

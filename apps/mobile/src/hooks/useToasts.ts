@@ -11,11 +11,12 @@ export function useToasts(): Toast[] {
   return useToastStore((state) => state.toasts);
 }
 
-/** For a control to call as it acts. A repeated tap leaves the toast that the first one raised. */
-export function useClearOthersToasts(): () => void {
+/** For a control to call as it acts. A repeated tap leaves the word that the first one worked. */
+export function useClearStaleToasts(): () => void {
   const control = useId();
   return () => {
-    if (control !== lastUsed) clearToasts();
+    const isRetry = useToastStore.getState().toasts.some(({ kind }) => kind === 'problem');
+    if (control !== lastUsed || isRetry) clearToasts();
     lastUsed = control;
   };
 }

@@ -6,7 +6,7 @@ import { now } from '../services/clock/clock';
 import { purchaseService } from '../services/purchases/purchaseService';
 import { boughtText } from '../text/plans';
 import { changeRecords } from './persistence';
-import { clearToasts, showToasts } from './toastStore';
+import { showToasts } from './toastStore';
 
 /** The plan to buy, or a restore. */
 type Transaction = PlanId | 'restore';
@@ -44,8 +44,6 @@ function outcomeText(transaction: Transaction, reply: Entitlement | null): strin
 export async function transact(transaction: Transaction): Promise<void> {
   if (usePurchaseStore.getState().busyWith) return;
   usePurchaseStore.setState({ busyWith: transaction });
-  // The last try's failure must not stand while this one is under way.
-  clearToasts();
   const call =
     transaction === 'restore' ? purchaseService.restore() : purchaseService.purchase(transaction);
   const reply = await call.catch(() => null);

@@ -38,7 +38,8 @@ describe.each(Object.entries({ ...PALETTES, dimmed: DIMMED_PALETTE }))('%s', (_,
     expect(contrast(palette.onAccent, palette[id])).toBeGreaterThanOrEqual(WCAG_AA);
   });
 
-  test('a label is readable on the accent', () => {
+  test('a label is readable on the accent, and on a toast', () => {
+    expect(contrast(palette.onToast, palette.toast)).toBeGreaterThanOrEqual(WCAG_AA);
     expect(contrast(palette.onAccent, palette.accent)).toBeGreaterThanOrEqual(WCAG_AA);
   });
 });

@@ -38,6 +38,15 @@ test('Monday to Friday in Auckland all count in Honolulu on Thursday night', asy
   expect(namesOf('heatmap-day')).toContain('Friday, 8 January: complete');
 });
 
+test('a date skipped by flying west over the date line is missed, and a freeze covers it', async () => {
+  setZone('Pacific/Honolulu');
+  await open({ sessions: runEnding(TODAY, 3), premium: true }, `${TODAY}T23:00-10:00`);
+  setZone('Pacific/Auckland');
+  await relaunch(9 * 60 * MINUTE);
+  expectText('Friday, 8 January');
+  expectText(/^A freeze covered Thursday, 7 January/);
+});
+
 test('a session from 6:00 in London is still at 6:00 in Honolulu', async () => {
   setZone('Europe/London');
   await open({ sessions: [sessionOn('2027-06-30')] }, '2027-07-01T06:00+01:00');

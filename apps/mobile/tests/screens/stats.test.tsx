@@ -107,3 +107,13 @@ test('a session whose day has not come is in no figure', async () => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
 });
+
+test('a frozen day keeps its mark when an early end lights it', async () => {
+  const walk = sessionOn('2027-01-05', { status: 'abandoned', activities: ['walked'] });
+  const settings = { lastStreakCheckDate: '2027-01-05' };
+  await open({ sessions: [sessionOn('2027-01-04'), walk], premium: true, settings });
+  await goTo('Stats');
+  await choose('Walked');
+  const day = control('button', 'Tuesday, 5 January: frozen, Walked');
+  expect(day.findAllByProps({ name: 'snowflake' })).not.toEqual([]);
+});

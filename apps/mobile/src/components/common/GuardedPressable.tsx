@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { useClearOthersToasts } from '../../hooks/useToasts';
+import { useClearStaleToasts } from '../../hooks/useToasts';
 
 export function GuardedPressable({ onPress, ...rest }: PressableProps): ReactElement {
   const { touchProps, counts } = useTapGuard();
-  const clearOthersToasts = useClearOthersToasts();
+  const clearStaleToasts = useClearStaleToasts();
   function press(event: GestureResponderEvent): void {
     if (!counts(event)) return;
     // The user has moved on, and a toast must not seem to speak of what comes next.
-    clearOthersToasts();
+    clearStaleToasts();
     onPress?.(event);
   }
   return <Pressable {...rest} {...touchProps} onPress={press} />;

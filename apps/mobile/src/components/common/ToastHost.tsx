@@ -16,23 +16,16 @@ const ICONS: Record<Toast['kind'], IconName> = {
   problem: 'alert-circle-outline',
 };
 
-// A pale pill would glare in a dark room.
-const TONES = {
-  light: { ground: 'text', ink: 'card' },
-  dark: { ground: 'border', ink: 'text' },
-} as const;
-
 export function ToastHost(): ReactElement {
   const toasts = useToasts();
-  const theme = useTheme();
-  const { ground, ink } = TONES[theme.scheme];
+  const backgroundColor = useTheme().toast;
   useAnnouncement(toasts.map(({ text }) => text).join('. '));
   return (
     <View role="status" style={styles.host}>
       {toasts.map(({ kind, text }) => (
-        <View key={text} style={[layout.snugRow, styles.toast, { backgroundColor: theme[ground] }]}>
-          <Icon name={ICONS[kind]} size="sm" tone={ink} />
-          <AppText variant="label" tone={ink} maxFontSizeMultiplier={1.5} style={layout.shrink}>
+        <View key={text} style={[layout.snugRow, styles.toast, { backgroundColor }]}>
+          <Icon name={ICONS[kind]} size="sm" tone="onToast" />
+          <AppText variant="label" tone="onToast" maxFontSizeMultiplier={1.5} style={layout.shrink}>
             {text}
           </AppText>
         </View>

@@ -79,8 +79,8 @@ export function Heatmap({ figures, activity }: HeatmapProps): ReactElement {
               summary.day === today && [styles.today, { borderColor: theme.text }],
             ]}
           >
-            {shade === 'frozen' ? (
-              <Icon name="snowflake" size="sm" />
+            {summary.state === 'frozen' ? (
+              <Icon name="snowflake" size="sm" tone={shade === 'lit' ? ink : 'accent'} />
             ) : (
               <AppText
                 variant={ink === 'onAccent' ? 'smallStrong' : 'small'}
