@@ -32,17 +32,22 @@ export function coverMissedDays(
   { first, until }: { first: Day; until: Day },
   { now, today }: Moment,
 ): readonly StreakFreeze[] {
-  if (first >= until || streaksThrough({ sessions, freezes }, first).current === 0) return freezes;
+  if (first >= until) return freezes;
   const counted = countedDays(sessions, first, until);
-  for (let day = first; day < until; day = shiftDay(day, 1)) {
-    const held = freezes.find(({ coveredDate }) => coveredDate === day);
-    // One that a wrong clock gave ahead of time is applied anew, so that Home tells of it.
-    if (counted.has(day) || (held && Date.parse(held.appliedAt) <= now)) continue;
-    const others = freezes.filter((freeze) => freeze !== held);
-    const monthKey = monthOf(day);
-    if (freezesLeft({ sessions, freezes: others }, monthKey, today) === 0) break;
-    const appliedAt = new Date(now).toISOString();
-    freezes = [...others, { id: `freeze-${day}`, coveredDate: day, monthKey, appliedAt }];
+  // A check that had to wait can span several streaks, and each gap in one is covered in turn.
+  const gapStarts = [...counted].sort().map((day) => shiftDay(day, 1));
+  if (streaksThrough({ sessions, freezes }, first).current > 0) gapStarts.unshift(first);
+  for (const start of gapStarts) {
+    for (let day = start; day < until && !counted.has(day); day = shiftDay(day, 1)) {
+      const held = freezes.find(({ coveredDate }) => coveredDate === day);
+      // One that a wrong clock gave ahead of time is applied anew, so that Home tells of it.
+      if (held && Date.parse(held.appliedAt) <= now) continue;
+      const others = freezes.filter((freeze) => freeze !== held);
+      const monthKey = monthOf(day);
+      if (freezesLeft({ sessions, freezes: others }, monthKey, today) === 0) break;
+      const appliedAt = new Date(now).toISOString();
+      freezes = [...others, { id: `freeze-${day}`, coveredDate: day, monthKey, appliedAt }];
+    }
   }
   return freezes;
 }

@@ -91,6 +91,14 @@ describe('freezes', () => {
     ]);
   });
 
+  test.each([
+    ['no streak', [], []],
+    ['a streak that they could not save', ['2026-12-27'], ['2026-12-28', '2026-12-29']],
+  ])('protect a streak begun while the check waited, after %s', (_, before, spent) => {
+    const sessions = [...before, '2027-01-04'].map((day) => sessionOn(day));
+    expect(frozenDays(openOn(recordsOf(sessions, '2026-12-27')))).toEqual([...spent, '2027-01-05']);
+  });
+
   test('stay when premium lapses', () => {
     const lapsed = {
       ...openOn(recordsOf(fourDays, '2027-01-04')),

@@ -76,6 +76,24 @@ describe('Delete all data', () => {
     await expectOnlyThePurchaseLeft();
   });
 
+  test('takes the copy of a damaged value on a second try', async () => {
+    await open({ ...SEED, 'unreadable:awards:1': 'Text' });
+    phone.disk.beforeWrite = (key) => (key.includes('unreadable') ? 'fail' : 'ok');
+    await deleteAllData();
+    phone.disk.beforeWrite = () => 'ok';
+    await tap('Try again');
+    await expectOnlyThePurchaseLeft();
+  });
+
+  test("brings nothing back if a new morning's month can be neither erased nor written", async () => {
+    await open(SEED);
+    phone.disk.beforeWrite = (key) => (key.endsWith('2027-01') ? 'fail' : 'ok');
+    await deleteAllData();
+    await completeMorning();
+    phone.disk.beforeWrite = () => 'ok';
+    await expectOnlyThePurchaseLeft();
+  });
+
   describe('that keeps failing', () => {
     beforeEach(async () => {
       await open(SEED);
