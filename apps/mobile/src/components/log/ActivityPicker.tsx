@@ -63,11 +63,9 @@ export const ActivityPicker = memo(function ActivityPicker(
             <View style={[layout.fill, layout.spread]}>
               <AppText variant="label">{label}</AppText>
               {lastDone[id] && (
-                <AppText
-                  variant="tiny"
-                  tone="muted"
-                  style={layout.shrink}
-                >{`last done ${lastDone[id]}`}</AppText>
+                <AppText variant="tiny" tone="muted" style={layout.shrink}>
+                  last done {lastDone[id]}
+                </AppText>
               )}
             </View>
           </CheckRow>

@@ -13,7 +13,7 @@ import { Linking, Platform } from 'react-native';
 import { z } from 'zod/v3';
 import { now } from '../clock/clock';
 import { decodeOne } from '../storage/decode';
-import { listKeys, decodeAndProtect, readText, writeValue } from '../storage/keyAccess';
+import { decodeAndProtect, listKeys, readText, writeValue } from '../storage/keyAccess';
 import { mainKeyOf, PURCHASE_MODE_KEY, PURCHASES_KEY } from '../storage/keys';
 import { isEntitlement } from '../storage/schemas';
 import type { PurchaseService } from './purchases.types';

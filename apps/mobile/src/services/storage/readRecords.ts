@@ -3,7 +3,7 @@
 import { byNewest, type Month, type ReadFault, type Records, type Session } from '@morning/rules';
 import { decodeFields, decodeList, decodeOne, type Decoded } from './decode';
 import { withoutDeleted } from './deletion';
-import { knownKeys, listKeys, decodeAndProtect, readText, type KeyText } from './keyAccess';
+import { decodeAndProtect, knownKeys, listKeys, readText, type KeyText } from './keyAccess';
 import { keyOf, mainKeyOf } from './keys';
 import { isAward, isEntitlement, isFreeze, settingSchemas } from './schemas';
 import { isSession } from './sessionGuard';

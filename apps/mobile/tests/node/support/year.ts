@@ -178,7 +178,8 @@ export class Year {
     const unsaved = this.phone.state.edits.find((edit) => edit.id === id);
     if (unsaved) this.ledger.allow(`log ${id}`, logFact(unsaved));
     this.ledger.allow(`edit ${id}`, undefined);
-    await this.act(() => this.phone.app.saveEdit(id));
+    // If a kill has brought a check-in back, its screen stands in the form's way.
+    if (this.phone.state.checkIns.length === 0) await this.act(() => this.phone.app.saveEdit(id));
   }
 
   private remove(session: Session) {
