@@ -2,6 +2,7 @@
 
 import {
   awardsReachedBy,
+  currentDrafts,
   withLog,
   withoutSession,
   withSession,
@@ -31,11 +32,13 @@ export function closeCheckIn(id: string, how: 'save' | 'skip'): void {
   const draft = selectCheckIn(state);
   if (draft?.id !== id) return;
   const session = withLog(draft, { ...draft, mood: how === 'save' ? draft.mood : null }, now());
+  const sessions = withSession(state.sessions, session);
   const awards = awardsReachedBy(session, state.awards);
   changeRecords(
-    ({ sessions, checkIns }) => ({
-      sessions: withSession(sessions, session),
+    ({ checkIns, edits }) => ({
+      sessions,
       checkIns: withoutSession(checkIns, id),
+      edits: currentDrafts(edits, sessions, state.faults),
     }),
     [{ kind: 'done', text: 'Morning saved' }, ...awards.map(milestoneToast)],
   );

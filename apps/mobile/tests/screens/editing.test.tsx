@@ -135,6 +135,15 @@ test.each([
   expect(stored('edit')).toBeNull();
 });
 
+test('an edit from before a check-in was saved is not offered over it', async () => {
+  const sessions = [sessionOn(TODAY)];
+  await open({ sessions, checkIn: sessions, edit: [sessionOn(TODAY, { note: 'Old' })] });
+  await type('Note', 'New');
+  await tap('Skip');
+  await editRow();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('New');
+});
+
 test('Clear mood shows only while there is one', async () => {
   await open({ sessions: [sessionOn(TODAY, { mood: 'calm' })] });
   await editRow();

@@ -158,6 +158,8 @@ export class Year {
       const log = logFact({ ...draft, mood: how === 'save' ? draft.mood : null });
       ledger.allow(`log ${draft.id}`, log);
       ledger.allow(`draft ${draft.id}`, undefined);
+      // An edit from before this save must not undo it.
+      ledger.allow(`edit ${draft.id}`, undefined);
       this.tally.checkIns += 1;
       await this.act(() => phone.app.closeCheckIn(draft.id, how));
     }
