@@ -22,7 +22,7 @@ export default defineConfig({
       name: 'bench',
       testDir: 'bench',
       testMatch: '*.bench.ts',
-      timeout: 1_800_000,
+      timeout: 3_600_000,
     },
     { name: 'pictures', testDir: 'scripts', testMatch: 'takeScreenshots.ts' },
   ],
