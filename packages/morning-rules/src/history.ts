@@ -56,7 +56,7 @@ export function sessionsOfMonth(
   month: Month,
   moment: Moment,
 ): Session[] {
-  return history.filter(
+  return sessionsSince(history, `${month}-01`).filter(
     (each) => each.localDate.startsWith(month) && countsInFigures(each, moment),
   );
 }

@@ -2,7 +2,7 @@
 
 import type { ActivityId } from './catalog';
 import { monthOf } from './days';
-import { byNewest, isListed, listedSessions, type Dated } from './history';
+import { byNewest, isListed, listedSessions, sessionsSince, type Dated } from './history';
 import type { Month, Session } from './records.types';
 import { activitiesOfAll } from './sessionLog';
 import { isCompleted } from './timer';
@@ -59,10 +59,12 @@ export function neighboursOf(
   if (place === -1) return { sameDay: [] };
   const qualifies = (session: Session): boolean => isListed(session, activity);
   return {
-    earlier: history.slice(place + 1).find(qualifies),
+    earlier: history.find((other, index) => index > place && qualifies(other)),
     later: history.slice(0, place).findLast(qualifies),
     sameDay: listedSessions(
-      history.filter((other) => other.localDate === localDate && other.id !== id),
+      sessionsSince(history, localDate).filter(
+        (other) => other.localDate === localDate && other.id !== id,
+      ),
     ).reverse(),
   };
 }
