@@ -64,6 +64,8 @@ test('a touch on the words of an open dialog undims it', async ({ app }) => {
   await app.open();
   await app.start();
   await app.button('End early').tap();
+  // Taking the focus starts the 30 seconds again, so it must come before the clock jumps.
+  await expect(app.button('Keep going')).toBeFocused();
   await leaveUntouched(app);
   await app.text('End early?').tap();
   await expect(app.text('End early?')).not.toHaveCSS('color', DIMMED_TEXT);
