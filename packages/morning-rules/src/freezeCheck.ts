@@ -2,8 +2,10 @@
 
 import { earlierOf, monthOf, shiftDay } from './days';
 import { coverEnds, coverMissedDays, FREEZES_PER_MONTH } from './freezes';
+import { sessionsOfDay } from './history';
 import type { Day, Entitlement, Moment, ReadFault, Records, Session } from './records.types';
-import { isCompleted, isRunning } from './timer';
+import { countedDays } from './streak';
+import { isRunning } from './timer';
 
 /** What the app may not know yet. */
 export interface Doubts {
@@ -31,10 +33,10 @@ function isOverdue(entitlement: Entitlement | null, now: number): boolean {
 
 /** Tells a corrected clock, which leaves one stray morning at most, from a clock set back. */
 function isLivingOn(today: Day, sessions: readonly Session[]): boolean {
-  const ahead = sessions.filter((session) => session.localDate > today && isCompleted(session));
+  const newest = sessions[0]?.localDate ?? today;
   return (
-    new Set(ahead.map(({ localDate }) => localDate)).size <= 1 &&
-    sessions.some(({ localDate }) => localDate === today)
+    countedDays(sessions, shiftDay(today, 1), newest).size <= 1 &&
+    sessionsOfDay(sessions, today).length > 0
   );
 }
 

@@ -51,6 +51,10 @@ export function sessionsSince(history: readonly Session[], first: Day): readonly
   return end === -1 ? history : history.slice(0, end);
 }
 
+export function sessionsOfDay(history: readonly Session[], day: Day): Session[] {
+  return sessionsSince(history, day).filter(({ localDate }) => localDate === day);
+}
+
 export function sessionsOfMonth(
   history: readonly Session[],
   month: Month,

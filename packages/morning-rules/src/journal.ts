@@ -2,7 +2,14 @@
 
 import type { ActivityId } from './catalog';
 import { monthOf } from './days';
-import { byNewest, isListed, listedSessions, sessionsSince, type Dated } from './history';
+import {
+  byNewest,
+  isListed,
+  listedSessions,
+  sessionsOfDay,
+  withoutSession,
+  type Dated,
+} from './history';
 import type { Month, Session } from './records.types';
 import { activitiesOfAll } from './sessionLog';
 import { isCompleted } from './timer';
@@ -61,11 +68,7 @@ export function neighboursOf(
   return {
     earlier: history.find((other, index) => index > place && qualifies(other)),
     later: history.slice(0, place).findLast(qualifies),
-    sameDay: listedSessions(
-      sessionsSince(history, localDate).filter(
-        (other) => other.localDate === localDate && other.id !== id,
-      ),
-    ).reverse(),
+    sameDay: listedSessions(withoutSession(sessionsOfDay(history, localDate), id)).reverse(),
   };
 }
 
@@ -85,7 +88,6 @@ export function lastTimeBefore(
 /** Those of the last session that had any, with those of its day's earlier sessions. */
 export function activitiesLastTime(history: readonly Session[], session: Dated): ActivityId[] {
   const last = lastTimeBefore(history, session);
-  return activitiesOfAll(
-    history.filter((other) => other.localDate === last?.localDate && byNewest(session, other) < 0),
-  );
+  const ofDay = last ? sessionsOfDay(history, last.localDate) : [];
+  return activitiesOfAll(ofDay.filter((other) => byNewest(session, other) < 0));
 }

@@ -1,6 +1,7 @@
 /** Runs of consecutive counted days. */
 
 import { dayNumber, laterOf } from './days';
+import { sessionsOfDay } from './history';
 import type { Day, DayRecords, Moment, Session } from './records.types';
 import { hasBegun, isCompleted } from './timer';
 
@@ -64,8 +65,8 @@ export function countedDays(sessions: readonly Session[], first: Day, last: Day)
   return days;
 }
 
-export function isCounted(sessions: readonly Session[], day: Day): boolean {
-  return sessions.some((session) => session.localDate === day && isCompleted(session));
+export function isCounted(history: readonly Session[], day: Day): boolean {
+  return sessionsOfDay(history, day).some(isCompleted);
 }
 
 /** The place in its streak that a completed session would give the day. Null if it has one. */

@@ -2,7 +2,6 @@
 
 import { monthOf, shiftDay, wallClockAt } from './days';
 import { coverEnds, freezesLeft, frozenDays } from './freezes';
-import { sessionsSince } from './history';
 import type { Day, DayRecords, Entitlement, Moment, Settings } from './records.types';
 import { isCounted, latestDay, streaksThrough, type Streaks } from './streak';
 import { isCompleted } from './timer';
@@ -50,10 +49,7 @@ function unfrozenGap(
     frozen.at(-1) ??
     sessions.find((each) => each.localDate < moment.today && isCompleted(each))?.localDate;
   if (!lastAlive) return null;
-  const day = firstGapAfter(lastAlive, {
-    ...records,
-    sessions: sessionsSince(sessions, lastAlive),
-  });
+  const day = firstGapAfter(lastAlive, records);
   if (day >= moment.today || day >= (lastStreakCheckDate ?? day)) return null;
 
   const end = coverEnds(entitlement, moment);
@@ -73,7 +69,7 @@ function outlookOf(
     // Until the check has run, a freeze may yet save the streak.
     return longestEarlier > 0 && (lastStreakCheckDate ?? '') >= day ? 'startsAgain' : null;
   }
-  if (!isCounted(sessionsSince(sessions, day), day)) return 'canGrow';
+  if (!isCounted(sessions, day)) return 'canGrow';
   const hasJustPassed = longestEarlier > 0 && current === longestEarlier + 1;
   return hasJustPassed && current >= bestStreak ? 'passedBest' : null;
 }

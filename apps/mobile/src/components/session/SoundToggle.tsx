@@ -32,7 +32,7 @@ export function SoundToggle({ session }: SoundToggleProps): ReactElement {
       role="button"
       label={`${verb} ${label}`}
       onPress={toggle}
-      style={[cardStyle, layout.row, styles.pill]}
+      style={[cardStyle, layout.snugRow, styles.pill]}
     >
       <Icon name={icon} tone="text" />
       <AppText variant="label" style={layout.shrink}>
@@ -45,7 +45,6 @@ export function SoundToggle({ session }: SoundToggleProps): ReactElement {
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
-    gap: spacing.sm,
     borderRadius: radius.pill,
     paddingHorizontal: spacing.xl,
   },
