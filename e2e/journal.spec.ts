@@ -14,7 +14,7 @@ test('History keeps its filter and month in view, and its place after an edit or
   const row = app.button(/^Sunday, 13 December 2026/);
   await row.scrollIntoViewIfNeeded();
   await expect(app.radio('Read')).toBeInViewport();
-  await expect(app.text('31 sessions')).toBeInViewport();
+  await expect(app.button('Go to month')).toContainText('December 2026');
   const place = await row.boundingBox();
 
   await row.tap();
@@ -28,7 +28,7 @@ test('History keeps its filter and month in view, and its place after an edit or
   await app.button(/^Saturday, 12 December/).tap();
   await app.button('Delete').tap();
   await app.button('Delete session').tap();
-  await expect(app.text('30 sessions').first()).toBeInViewport();
+  await expect(app.button(/^Saturday, 12 December/)).toBeHidden();
   await expect(row).toBeInViewport();
   await app.goTo('History');
   await expect(app.button(/^Tuesday, 5 January/)).toBeInViewport();
@@ -57,9 +57,10 @@ test('a filter stays at the month that was scrolled to, and Newest returns', asy
     await expect(app.button(/^November 2026.*in view$/)).toBeVisible();
     await app.button('Close').tap();
     await app.radio(filter).tap();
-    await expect(app.text('November 2026')).toBeInViewport();
+    await expect(app.button('Go to month')).toContainText('November 2026');
     await app.button('Newest').tap();
-    await expect(app.text('November 2026')).not.toBeInViewport();
+    await expect(app.button('Go to month')).toContainText('January 2027');
+    await expect(app.rows.first()).toBeInViewport();
     await expect(app.button('Newest')).toBeHidden();
   }
 });

@@ -8,14 +8,13 @@ export type WantedChoice = Partial<Pick<Settings, 'themeId' | 'soundId'>>;
 
 export interface HistoryPlace {
   activity: ActivityId | null;
-  /** The month that the list starts at. Without one, it starts at the newest. */
+  /** The one that the user last chose or scrolled to. Without one, the newest. */
   month?: Month;
 }
 
 export type TabRoutes = {
   Home: undefined;
-  /** Each visit starts the list anew, even at the same place. */
-  History: (HistoryPlace & { visit: number }) | undefined;
+  History: HistoryPlace | undefined;
   Stats: undefined;
   Milestones: undefined;
   Settings: undefined;

@@ -1,4 +1,4 @@
-/** History's place, which its route alone holds, and the sessions that it lists from there. */
+/** History's place, which is in its route, and the list that was last started from there. */
 
 import {
   indexOfMonth,
@@ -8,68 +8,58 @@ import {
   type MonthSection,
 } from '@morning/rules';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { HistoryPlace, TabRoutes } from '../constants/routes.types';
+import type { TabRoutes } from '../constants/routes.types';
 import { useSessions } from './useRecords';
 
 export type HistoryProps = BottomTabScreenProps<TabRoutes, 'History'>;
 
 interface History {
-  visit: number;
   activity: ActivityId | null;
-  show: (place: HistoryPlace) => void;
   hasSessions: boolean;
   /** Every month that has sessions under the filter. */
   months: MonthSection[];
-  /** Those from the place's month back. */
+  /** Those from the list's start back. */
   listed: MonthSection[];
+  /** Changes whenever the list starts anew, even at the same month. */
+  listKey: number;
   /** The one just after the list's start. */
   laterMonth: Month | undefined;
   monthInView: Month | undefined;
-  isAtNewest: boolean;
+  filterBy: (activity: ActivityId | null) => void;
+  /** Without a month, the newest. */
+  goTo: (month?: Month) => void;
   onScrolledTo: (month: Month) => void;
 }
 
-let visits = 0;
-
-/** The one way to set History's place, from any tab. */
-export function useShowInHistory(): History['show'] {
-  const navigation = useNavigation<NavigationProp<TabRoutes>>();
-  return useCallback(
-    (place) => navigation.navigate('History', { ...place, visit: (visits += 1) }),
+export function useHistory({ route, navigation }: HistoryProps): History {
+  const { activity = null, month: place } = route.params ?? {};
+  const [list, setList] = useState({ month: place, key: 0 });
+  const goTo = useCallback(
+    (month?: Month) => {
+      navigation.setParams({ month });
+      setList(({ key }) => ({ month, key: key + 1 }));
+    },
     [navigation],
   );
-}
-
-export function useHistory({ route, navigation }: HistoryProps): History {
-  const { activity = null, month, visit = 0 } = route.params ?? {};
-  const show = useShowInHistory();
-  useEffect(
-    () =>
-      navigation.addListener('tabPress', (event) => {
-        event.preventDefault();
-        show({ activity });
-      }),
-    [navigation, show, activity],
-  );
+  useEffect(() => navigation.addListener('tabPress', () => goTo()), [navigation, goTo]);
 
   const sessions = useSessions();
   const months = useMemo(() => monthSections(sessions, activity), [sessions, activity]);
-  const start = indexOfMonth(months, month);
-  const [scrolled, setScrolled] = useState<{ visit: number; month: Month }>();
-  const inView = scrolled?.visit === visit ? indexOfMonth(months, scrolled.month) : start;
+  const start = indexOfMonth(months, list.month);
   return {
-    visit,
     activity,
-    show,
     hasSessions: sessions.length > 0,
     months,
     listed: useMemo(() => months.slice(start), [months, start]),
+    listKey: list.key,
     laterMonth: months[start - 1]?.month,
-    // A filter with nothing to list hands the month on to the next one.
-    monthInView: months[inView]?.month ?? month,
-    isAtNewest: inView === 0,
-    onScrolledTo: useCallback((top) => setScrolled({ visit, month: top }), [visit]),
+    monthInView: months[indexOfMonth(months, place)]?.month,
+    filterBy: (picked) => {
+      navigation.setParams({ activity: picked });
+      goTo(place);
+    },
+    goTo,
+    onScrolledTo: useCallback((month) => navigation.setParams({ month }), [navigation]),
   };
 }

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { SectionList } from 'react-native';
+import { ScrollView, SectionList } from 'react-native';
 import { runEnding, sessionOn, TODAY } from '../../../../testing/histories';
 import { tapQuickly } from '../support/finger';
 import {
   choose,
+  completeMorning,
   control,
   expectNoText,
   expectText,
@@ -19,8 +20,10 @@ import {
 } from '../support/phone';
 
 const topRow = () => namesOf('session-row')[0];
+const expectMonthNamed = (name: string) =>
+  expect(control('button', 'Go to month')).toHaveTextContent(name, { exact: false });
 
-test('the filter is hidden with no sessions, and Go to month with only one month', async () => {
+test('the filter and the month in view show once there is a session', async () => {
   await open();
   await goTo('History');
   expect(screen.queryAllByRole('radio')).toEqual([]);
@@ -29,7 +32,7 @@ test('the filter is hidden with no sessions, and Go to month with only one month
   await tap('Skip');
   await goTo('History');
   expect(control('radio', 'All')).toBeChecked();
-  expect(screen.queryByRole('button', { name: 'Go to month' })).toBeNull();
+  expectMonthNamed('January 2027');
 });
 
 test('a new morning is on top, whatever filter History was left on', async () => {
@@ -95,9 +98,14 @@ describe('with a session a month from September 2025, and walks in October and M
   }
 
   /** Jest lays nothing out. The browser tests scroll for real. */
-  function scrollTo(month: string) {
+  function reportInView(month: string) {
     const viewableItems = [{ index: 0, item: sessions[MONTHS.indexOf(month)] }];
     act(() => screen.UNSAFE_getByType(SectionList).props.onViewableItemsChanged({ viewableItems }));
+  }
+
+  function scrollTo(month: string) {
+    act(() => void screen.UNSAFE_getByType(SectionList).props.onScroll?.());
+    reportInView(month);
   }
 
   beforeEach(async () => {
@@ -120,6 +128,42 @@ describe('with a session a month from September 2025, and walks in October and M
     await choose('Breathed');
     await choose('Read');
     expect(topRow()).toMatch(/February 2026/);
+  });
+
+  test('trying a filter and leaving it returns to the top', async () => {
+    await choose('Walked');
+    reportInView('2026-03');
+    expectMonthNamed('March 2026');
+    await choose('All');
+    expect(topRow()).toMatch(/January 2027/);
+  });
+
+  test('a scroll under a filter moves the place', async () => {
+    await choose('Walked');
+    scrollTo('2026-03');
+    await choose('All');
+    expect(topRow()).toMatch(/March 2026/);
+  });
+
+  test.each([
+    ['chosen', () => goToMonth(/^February 2026/)],
+    ['scrolled to', () => scrollTo('2026-02')],
+  ])('a month that was %s outlasts a visit to another tab, but not a morning', async (_, reach) => {
+    await reach();
+    await goTo('Stats');
+    await goTo('History');
+    expect(topRow()).toMatch(/February 2026/);
+    expectMonthNamed('February 2026');
+    await goTo('Home');
+    await completeMorning();
+    await goTo('History');
+    expect(topRow()).toMatch(/6 January 2027/);
+  });
+
+  // iOS makes them stick unless told not to, and no browser test would show it.
+  test('no heading sticks', () => {
+    const { props } = screen.UNSAFE_getByType(SectionList).findByType(ScrollView);
+    expect(props.stickyHeaderIndices).toEqual([]);
   });
 
   test('deleting the only session of the oldest month shows the next oldest', async () => {

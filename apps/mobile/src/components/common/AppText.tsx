@@ -5,7 +5,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { fontFamily, fontSize, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   tone?: Tone;
   centered?: boolean;

@@ -18,24 +18,12 @@ interface DialogProps {
   /** The safe choice, which is also what Back, Escape and a tap outside do. */
   cancel: ButtonProps;
   destroy?: ButtonProps;
-  /** The children are a list that scrolls by itself. */
-  holdsList?: boolean;
   children?: ReactNode;
 }
 
-export function Dialog(props: DialogProps): ReactElement {
-  const { title, message, cancel, destroy, holdsList = false, children } = props;
+export function Dialog({ title, message, cancel, destroy, children }: DialogProps): ReactElement {
   const marginTop = useSafeAreaInsets().top + spacing.lg;
   const marginBottom = useKeyboard().coveredHeight + spacing.lg;
-  const content = (
-    <View style={styles.content}>
-      <Heading>{title}</Heading>
-      {message !== undefined && <AppText tone="muted">{message}</AppText>}
-      {children}
-      <Button {...cancel} variant={destroy ? 'primary' : 'text'} />
-      {destroy && <Button {...destroy} variant="danger" />}
-    </View>
-  );
   return (
     <Modal
       transparent
@@ -47,11 +35,13 @@ export function Dialog(props: DialogProps): ReactElement {
       {/* If it could be flattened, the escape gesture would never pass through it. */}
       <View collapsable={false} onAccessibilityEscape={cancel.onPress} style={styles.scrim}>
         <Card style={[styles.card, { marginTop, marginBottom }]}>
-          {holdsList ? (
-            content
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
-          )}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Heading>{title}</Heading>
+            {message !== undefined && <AppText tone="muted">{message}</AppText>}
+            {children}
+            <Button {...cancel} variant={destroy ? 'primary' : 'text'} />
+            {destroy && <Button {...destroy} variant="danger" />}
+          </ScrollView>
         </Card>
         {/* After the card, so that the first focus falls inside the card. */}
         <TouchArea onPress={cancel.onPress} style={StyleSheet.absoluteFill} />
@@ -70,5 +60,5 @@ const styles = StyleSheet.create({
     backgroundColor: SCRIM,
   },
   card: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH - 2 * spacing.xxxl },
-  content: { flexShrink: 1, gap: spacing.md },
+  content: { gap: spacing.md },
 });

@@ -1,14 +1,14 @@
-/** The heading of a section of a screen. */
+/** The title of a screen, and the heading of a section. */
 
 import type { ReactElement } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 
-interface HeadingProps {
-  style?: StyleProp<TextStyle>;
-  children: string;
+export function Title(props: AppTextProps): ReactElement {
+  return (
+    <AppText {...props} variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.5} />
+  );
 }
 
-export function Heading(props: HeadingProps): ReactElement {
+export function Heading(props: AppTextProps): ReactElement {
   return <AppText {...props} variant="heading" role="heading" aria-level={2} />;
 }

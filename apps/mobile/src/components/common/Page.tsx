@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
+import { Title } from './Heading';
 import { layout } from './layout';
 
 interface PageTitleProps {
@@ -19,9 +20,7 @@ export function PageTitle({ title, subtitle, emblem, action }: PageTitleProps): 
     <View style={[layout.row, styles.title]}>
       {emblem}
       <View style={layout.fill}>
-        <AppText variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.5}>
-          {title}
-        </AppText>
+        <Title>{title}</Title>
         {subtitle !== undefined && <AppText tone="muted">{subtitle}</AppText>}
       </View>
       {action}

@@ -11,6 +11,7 @@ interface TextLinkProps {
   title: string;
   /** What a screen reader says, where the title alone would not do. */
   label?: string;
+  accessibilityHint?: string;
   icon?: IconName;
   iconAfter?: IconName;
   /** `bar` shares its line with other controls, and so grows less with large text. */

@@ -1,10 +1,9 @@
-/** A month and its count, which stick to the top of History. */
+/** A month and its count, above its rows in History. */
 
 import type { MonthSection } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
 import { dateText } from '../../text/dates';
 import { countText } from '../../text/wording';
 import { AppText } from '../common/AppText';
@@ -13,7 +12,7 @@ import { layout } from '../common/layout';
 
 export function MonthHeading({ month, data }: MonthSection): ReactElement {
   return (
-    <View style={[layout.spread, styles.heading, { backgroundColor: useTheme().page }]}>
+    <View style={[layout.spread, styles.heading]}>
       <Heading style={layout.shrink}>{dateText(month, 'monthAndYear')}</Heading>
       <AppText variant="small" tone="muted">
         {countText(data.length, 'session')}

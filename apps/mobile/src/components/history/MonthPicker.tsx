@@ -1,28 +1,32 @@
-/** Go to month: its button, and the dialog that it opens. */
+/** Go to month: a button that names the month in view, and the dialog that it opens. */
 
 import type { Month } from '@morning/rules';
 import { useState, type ReactElement } from 'react';
+import { dateText } from '../../text/dates';
 import { Dialog } from '../common/Dialog';
-import { IconButton } from '../common/IconButton';
+import { TextLink } from '../common/TextLink';
 import { YearList, type YearListProps } from './YearList';
 
 const TITLE = 'Go to month';
 
 export function MonthPicker({ onPick, ...rest }: YearListProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const name = dateText(rest.inView, 'monthAndYear');
   function pick(month: Month): void {
     setIsOpen(false);
     onPick(month);
   }
   return (
     <>
-      <IconButton icon="calendar-month-outline" label={TITLE} onPress={() => setIsOpen(true)} />
+      <TextLink
+        title={name}
+        label={TITLE}
+        accessibilityHint={`${name} is in view`}
+        iconAfter="menu-down"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <Dialog
-          title={TITLE}
-          cancel={{ title: 'Close', onPress: () => setIsOpen(false) }}
-          holdsList
-        >
+        <Dialog title={TITLE} cancel={{ title: 'Close', onPress: () => setIsOpen(false) }}>
           <YearList {...rest} onPick={pick} />
         </Dialog>
       )}

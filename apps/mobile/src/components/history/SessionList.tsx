@@ -1,4 +1,4 @@
-/** History's rows under their months. It tells which month has scrolled to the top. */
+/** History's rows under their months. It tells which month the user has scrolled to. */
 
 import {
   monthOf,
@@ -13,7 +13,6 @@ import { spacing } from '../../constants/theme';
 import { MonthHeading } from './MonthHeading';
 import { SessionRow } from './SessionRow';
 
-// With less than half of it on screen, a row is behind the heading that sticks there.
 const IN_VIEW = { itemVisiblePercentThreshold: 50 };
 
 interface SessionListProps {
@@ -27,20 +26,23 @@ export const SessionList = memo(function SessionList({
   activity,
   onScrolledTo,
 }: SessionListProps): ReactElement {
-  const topMonth = useRef(months[0]?.month);
+  const hasScrolled = useRef(false);
+  const toldMonth = useRef<Month>(undefined);
   function followScroll({ viewableItems }: { viewableItems: ViewToken<Session>[] }): void {
     // A heading has no index.
     const row = viewableItems.find(({ index }) => index !== null);
-    if (!row || monthOf(row.item.localDate) === topMonth.current) return;
-    topMonth.current = monthOf(row.item.localDate);
-    onScrolledTo(topMonth.current);
+    if (!hasScrolled.current || !row || monthOf(row.item.localDate) === toldMonth.current) return;
+    toldMonth.current = monthOf(row.item.localDate);
+    onScrolledTo(toldMonth.current);
   }
   return (
     <SectionList
       sections={months}
       renderItem={({ item }) => <SessionRow session={item} activity={activity} />}
       renderSectionHeader={({ section }) => <MonthHeading {...section} />}
-      stickySectionHeadersEnabled
+      // The list measures sticky headings at offset 0, and then jumps or goes blank.
+      stickySectionHeadersEnabled={false}
+      onScroll={() => (hasScrolled.current = true)}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={followScroll}
       // Four screens each way keep ahead of a fling. More would slow every tap on a long list.

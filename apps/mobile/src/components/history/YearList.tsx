@@ -1,45 +1,23 @@
-/** The months that have sessions, by year. It opens on the month that History has in view. */
+/** The months that have sessions, by year. It opens on the year that History has in view. */
 
 import type { Month, MonthSection } from '@morning/rules';
 import { useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { MIN_TARGET, spacing } from '../../constants/theme';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { dateText, yearOf } from '../../text/dates';
 import { countText, joinParts } from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
+import { layout } from '../common/layout';
 import { Tappable } from '../common/Tappable';
-
-// Fixed sizes let the list scroll to a year before it has been measured.
-const COLUMNS = 4;
-const HEADING_HEIGHT = 32;
-const ROW_HEIGHT = MIN_TARGET + spacing.sm;
-const MOST_TEXT_GROWTH = 1.4;
 
 export interface YearListProps {
   months: readonly MonthSection[];
-  inView: Month | undefined;
+  inView: Month;
   onPick: (month: Month) => void;
 }
 
-interface Year {
-  key: string;
-  months: MonthSection[];
-}
-
 interface MonthButtonProps extends MonthSection, Omit<YearListProps, 'months'> {}
-
-function yearsOf(months: readonly MonthSection[]): Year[] {
-  return [...new Set(months.map(({ month }) => yearOf(month)))].map((key) => ({
-    key,
-    months: months.filter(({ month }) => month.startsWith(key)).reverse(),
-  }));
-}
-
-function heightOf(years: readonly Year[]): number {
-  const rows = years.reduce((sum, { months }) => sum + Math.ceil(months.length / COLUMNS), 0);
-  return years.length * HEADING_HEIGHT + rows * ROW_HEIGHT;
-}
 
 function MonthButton({ month, data, inView, onPick }: MonthButtonProps): ReactElement {
   const isInView = month === inView;
@@ -51,7 +29,7 @@ function MonthButton({ month, data, inView, onPick }: MonthButtonProps): ReactEl
       onPress={() => onPick(month)}
       style={[useCardStyle(isInView), styles.month]}
     >
-      <AppText variant={isInView ? 'strong' : 'label'} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
+      <AppText variant={isInView ? 'strong' : 'label'} maxFontSizeMultiplier={1.4}>
         {dateText(month, 'shortMonth')}
       </AppText>
     </Tappable>
@@ -59,53 +37,34 @@ function MonthButton({ month, data, inView, onPick }: MonthButtonProps): ReactEl
 }
 
 export function YearList({ months, ...rest }: YearListProps): ReactElement {
-  const list = useRef<FlatList<Year>>(null);
-  const years = yearsOf(months);
-  const opening = years.filter(({ key }) => key > (rest.inView ?? key)).length;
+  const list = useRef<ScrollView>(null);
+  const years = [...new Set(months.map(({ month }) => yearOf(month)))];
+  const openAt = ({ nativeEvent }: LayoutChangeEvent): void =>
+    list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   return (
-    <FlatList
-      ref={list}
-      data={years}
-      initialNumToRender={opening + 3}
-      getItemLayout={(_, index) => ({
-        index,
-        offset: heightOf(years.slice(0, index)),
-        length: heightOf(years.slice(index, index + 1)),
-      })}
-      onLayout={() =>
-        list.current?.scrollToIndex({ index: opening, viewPosition: 0.5, animated: false })
-      }
-      style={styles.list}
-      renderItem={({ item }) => (
-        <>
-          <View style={styles.heading}>
-            <AppText variant="smallStrong" tone="muted" maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
-              {item.key}
-            </AppText>
+    <ScrollView ref={list} nestedScrollEnabled style={styles.list}>
+      {years.map((year) => (
+        <View key={year} onLayout={year === yearOf(rest.inView) ? openAt : undefined}>
+          <AppText variant="smallStrong" tone="muted" style={styles.year}>
+            {year}
+          </AppText>
+          <View style={layout.wrap}>
+            {months
+              .filter(({ month }) => month.startsWith(year))
+              .reverse()
+              .map((section) => (
+                <MonthButton key={section.month} {...section} {...rest} />
+              ))}
           </View>
-          <View style={styles.months}>
-            {item.months.map((section) => (
-              <MonthButton key={section.month} {...section} {...rest} />
-            ))}
-          </View>
-        </>
-      )}
-    />
+        </View>
+      ))}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  // Two full years, and enough of a third to show that there is more.
-  list: { maxHeight: 2 * HEADING_HEIGHT + 7 * ROW_HEIGHT },
-  heading: { height: HEADING_HEIGHT, justifyContent: 'center' },
-  months: { flexDirection: 'row', flexWrap: 'wrap' },
-  month: {
-    width: `${100 / COLUMNS - 3}%`,
-    height: MIN_TARGET,
-    marginRight: '2.9%',
-    marginBottom: spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 0,
-  },
+  // It leaves room for Close on the smallest phone.
+  list: { maxHeight: 400 },
+  year: { paddingVertical: spacing.sm },
+  month: { width: '22%', alignItems: 'center', justifyContent: 'center', paddingHorizontal: 0 },
 });

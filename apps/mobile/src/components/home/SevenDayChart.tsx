@@ -1,14 +1,14 @@
 /** The last seven days: a bar of minutes for each, over a row of dots for each activity. */
 
 import { ACTIVITIES, barFill, type Activity, type DayState, type DaySummary } from '@morning/rules';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import type { Tone } from '../../constants/theme';
 import { useToday } from '../../hooks/useRecords';
 import { useTheme } from '../../hooks/useTheme';
 import { dateText } from '../../text/dates';
-import { AppText } from '../common/AppText';
+import { AppText, type AppTextProps } from '../common/AppText';
 import { DayCell } from '../common/DayCell';
 import { EARLY_END_ICON, Icon, type IconName } from '../common/Icon';
 import { layout } from '../common/layout';
@@ -34,7 +34,7 @@ interface DayColumnProps {
   rows: readonly Activity[];
 }
 
-function ChartText(props: ComponentProps<typeof AppText>): ReactElement {
+function ChartText(props: AppTextProps): ReactElement {
   return <AppText variant="tiny" tone="muted" maxFontSizeMultiplier={1.1} {...props} />;
 }
 

@@ -1,10 +1,11 @@
 /** One activity: its count this month and last, and the moods that have ever come with it. */
 
 import { ACTIVITIES, entryOf, type ActivityId, type MonthFigures } from '@morning/rules';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { TabRoutes } from '../../constants/routes.types';
 import { spacing } from '../../constants/theme';
-import { useShowInHistory } from '../../hooks/useHistory';
 import { useActivityStory } from '../../hooks/useStats';
 import { activityCountsText, activityMoodsText } from '../../text/activityStory';
 import { AppText } from '../common/AppText';
@@ -22,7 +23,7 @@ interface ActivityStoryCardProps {
 }
 
 export function ActivityStoryCard({ activity, figures }: ActivityStoryCardProps): ReactElement {
-  const showInHistory = useShowInHistory();
+  const navigation = useNavigation<NavigationProp<TabRoutes>>();
   const { month, listed } = figures;
   const { icon, label } = entryOf(ACTIVITIES, activity);
   const { counts, moods, isInHistory } = useActivityStory(activity, month);
@@ -45,7 +46,7 @@ export function ActivityStoryCard({ activity, figures }: ActivityStoryCardProps)
             place="page"
             title={`See ${label} in History`}
             iconAfter="chevron-right"
-            onPress={() => showInHistory({ activity, month })}
+            onPress={() => navigation.navigate('History', { activity, month })}
             style={styles.link}
           />
         )}
