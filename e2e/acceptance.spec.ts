@@ -151,5 +151,5 @@ test('12. Milestone reached', async ({ app, page }) => {
   await expect(app.text('Morning saved')).toBeVisible();
   await app.goTo('Milestones');
   await expect(page.getByLabel('1 hour: Reached 6 Jan 2027', { exact: true })).toBeVisible();
-  await expect(page.getByLabel('5 hours: Locked, 3 h 30 min to go', { exact: true })).toBeVisible();
+  await expect(page.getByLabel('5 hours: Locked, 3½ hours to go', { exact: true })).toBeVisible();
 });

@@ -94,6 +94,16 @@ test.describe('at 360 by 640', () => {
     }
   });
 
+  test("an activity's row brings its card into view, each time", async ({ app }) => {
+    await app.open(yearOfHistory('midnight'), TOUR_TIME);
+    await app.goTo('Stats');
+    for (const name of ['Walked', 'Walked', 'Read']) {
+      await app.button(new RegExp(`^${name}: `)).tap();
+      await expect(app.page.getByRole('heading', { name })).toBeInViewport({ ratio: 1 });
+      await expect(app.button(`See ${name} in History`)).toBeInViewport({ ratio: 1 });
+    }
+  });
+
   test('Start needs no scrolling', async ({ app }) => {
     await app.open(yearOfHistory('midnight'), TOUR_TIME);
     await expect(app.button('Start')).toBeInViewport({ ratio: 1 });

@@ -7,6 +7,10 @@ import { MIN_SAMPLE, monthRange } from './monthFigures';
 import type { Moment, Month, Session } from './records.types';
 
 const MIN_POINTS_APART = 10;
+// With three moods to try, chance alone passes this for about one activity in sixteen.
+const MIN_STANDARD_ERRORS = 2.25;
+
+type MoodCounts = Record<MoodId, number>;
 
 export interface ActivityCounts {
   count: number;
@@ -25,7 +29,7 @@ export interface MoodSample {
 export interface ActivityMoods {
   withIt: MoodSample;
   withoutIt: MoodSample;
-  /** The mood furthest above its share without the activity, if it is clearly so. */
+  /** Of the moods whose shares clearly differ, the widest rise, or else the widest fall. */
   standout: Mood | null;
 }
 
@@ -44,8 +48,13 @@ export function activityCounts(
   };
 }
 
-function sampleOf({ calm, focused, energized }: Record<MoodId, number>): MoodSample {
-  const sessions = calm + focused + energized;
+function sumOf({ calm, focused, energized }: MoodCounts): number {
+  return calm + focused + energized;
+}
+
+function sampleOf(counts: MoodCounts): MoodSample {
+  const { calm, focused, energized } = counts;
+  const sessions = sumOf(counts);
   const moreNeeded = Math.max(MIN_SAMPLE - sessions, 0);
   const percent = (count: number): number => Math.round((100 * count) / sessions);
   const percents = {
@@ -56,12 +65,19 @@ function sampleOf({ calm, focused, energized }: Record<MoodId, number>): MoodSam
   return { sessions, moreNeeded, percents: moreNeeded > 0 ? null : percents };
 }
 
-/** Compares the rounded shares, so that it agrees with the figures on screen. */
-function standoutOf({ percents: own }: MoodSample, { percents: other }: MoodSample): Mood | null {
-  if (!own || !other) return null;
-  const leadOf = ({ id }: Mood): number => own[id] - other[id];
-  const widest = Math.max(MIN_POINTS_APART, ...MOODS.map(leadOf));
-  return MOODS.find((mood) => leadOf(mood) === widest) ?? null;
+function standoutOf(own: MoodCounts, other: MoodCounts): Mood | null {
+  const [withIt, withoutIt] = [sumOf(own), sumOf(other)];
+  if (Math.min(withIt, withoutIt) < MIN_SAMPLE) return null;
+  // One division, so that equal differences come out equal.
+  const pointsOf = ({ id }: Mood): number =>
+    (100 * (own[id] * withoutIt - other[id] * withIt)) / (withIt * withoutIt);
+  const clear = MOODS.filter((mood) => {
+    const share = (own[mood.id] + other[mood.id]) / (withIt + withoutIt);
+    const error = 100 * Math.sqrt(share * (1 - share) * (1 / withIt + 1 / withoutIt));
+    return Math.abs(pointsOf(mood)) >= Math.max(MIN_POINTS_APART, MIN_STANDARD_ERRORS * error);
+  });
+  // Two clear falls make the third mood a clear rise, so a fall that comes first is the only one.
+  return clear.sort((a, b) => pointsOf(b) - pointsOf(a))[0] ?? null;
 }
 
 /** From every month. */
@@ -76,6 +92,5 @@ export function activityMoods(
     if (!session.mood || !countsInFigures(session, moment)) continue;
     (session.activities.includes(activity) ? own : other)[session.mood] += 1;
   }
-  const [withIt, withoutIt] = [sampleOf(own), sampleOf(other)];
-  return { withIt, withoutIt, standout: standoutOf(withIt, withoutIt) };
+  return { withIt: sampleOf(own), withoutIt: sampleOf(other), standout: standoutOf(own, other) };
 }

@@ -17,10 +17,13 @@ export function countText(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** Such as "4 h 45 min". */
-export function durationText(minutes: number): string {
-  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  return joinParts([hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`], ' ');
+/** Such as "4¾". Every session length is a whole number of quarter hours. */
+export function hoursFigure(minutes: number): string {
+  return `${Math.floor(minutes / 60) || ''}${['', '¼', '½', '¾'][(minutes % 60) / 15]}` || '0';
+}
+
+export function hoursText(minutes: number): string {
+  return `${hoursFigure(minutes)} ${minutes > 0 && minutes <= 60 ? 'hour' : 'hours'}`;
 }
 
 export function activitiesText(ids: readonly ActivityId[]): string {

@@ -3,13 +3,13 @@ import { runEnding, sessionOn } from '../../../../testing/histories';
 import { deleteRow, expectText, goTo, open } from '../support/phone';
 import { setZone } from '../support/zoneDouble';
 
-test('the total is in hours and minutes, and only the next milestone says how far it is', async () => {
+test('the total is in hours, as in Stats, and only the next milestone says how far it is', async () => {
   await open({
     sessions: [...runEnding('2027-01-04', 4), sessionOn('2027-01-05', { plannedMinutes: 45 })],
   });
   await goTo('Milestones');
-  expectText('4 h 45 min completed');
-  for (const label of ['5 hours: Locked, 15 min to go', '10 hours: Locked']) {
+  expectText('4¾ hours completed');
+  for (const label of ['5 hours: Locked, ¼ hour to go', '10 hours: Locked']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
 });

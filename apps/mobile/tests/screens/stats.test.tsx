@@ -24,15 +24,16 @@ test("one activity's story counts, compares, and links to that month of History"
   await goTo('Stats');
   await choose('Walked');
   expectText('1 of 1 session · 7 in December');
-  expectText('After walking you felt energized 73% of the time, against 22% without.');
+  expectText('After walking you felt focused 0% of the time, against 78% without.');
   expect(screen.getByLabelText('Focused: 0% with it, 78% without it')).toBeOnTheScreen();
-  for (const text of ['All time:', '11 sessions with', '9 without']) expectText(text);
+  for (const text of ['Across all mornings with a mood', '11 sessions with walking', '9 without'])
+    expectText(text);
   await tap('Previous month');
   await tap('Previous month');
   expectText('3 of 3 sessions');
   await tap('Next month');
   expectText('7 of 16 sessions · 3 in November');
-  expectText(/energized 73%/);
+  expectText(/focused 0%/);
   for (const other of ['All', 'Read']) {
     await tap('See Walked in History');
     expect(control('radio', 'Walked')).toBeChecked();
@@ -78,10 +79,14 @@ test("months run from the first session's to this one", async () => {
 });
 
 test.each([
-  [2, 4, 'To compare, log your mood on 3 more mornings with Walked and 1 more morning without it.'],
-  [4, 5, 'To compare, log your mood on 1 more morning with Walked.'],
-  [5, 3, 'To compare, log your mood on 2 more mornings without Walked.'],
-  [5, 5, 'After walking your moods were much the same as on other mornings.'],
+  [
+    2,
+    4,
+    'A comparison appears after 3 more mornings with walking and 1 more morning without walking.',
+  ],
+  [4, 5, 'A comparison appears after 1 more morning with walking.'],
+  [5, 3, 'A comparison appears after 2 more mornings without walking.'],
+  [5, 5, 'So far, no mood clearly goes with walking.'],
 ])('with %i calm walks and %i other calm mornings: %s', async (walks, others, sentence) => {
   const sessions = [
     ...runEnding('2026-11-20', walks, { mood: 'calm', activities: ['walked'] }),
@@ -116,4 +121,31 @@ test('a frozen day keeps its mark when an early end lights it', async () => {
   await choose('Walked');
   const day = control('button', 'Tuesday, 5 January: frozen, Walked');
   expect(day.findAllByProps({ name: 'snowflake' })).not.toEqual([]);
+});
+
+test("an activity's row chooses it", async () => {
+  await open({ sessions: runEnding(TODAY, 2, { activities: ['read'] }), premium: true });
+  await goTo('Stats');
+  await tap('Read: 2 of 2');
+  expect(control('radio', 'Read')).toBeChecked();
+  expectText(/^A comparison appears after 5 more mornings with reading/);
+});
+
+test('a month with no sessions gets one sentence, and one with no moods no empty bars', async () => {
+  await open({ sessions: runEnding('2026-12-20', 2, { activities: ['read'] }), premium: true });
+  await goTo('Stats');
+  await choose('Read');
+  expectText('No sessions in January 2027.');
+  expectText('2 in December');
+  expectNoText(/0 of 0|0 sessions/);
+  await tap('Previous month');
+  expectText('In 2 sessions');
+  expectNoText(/0 of 0|0 sessions|No sessions in/);
+});
+
+test("the Paywall names an activity's moods among the benefits", async () => {
+  await open();
+  await goTo('Stats');
+  await tap('Unlock');
+  expectText('The moods that go with each activity');
 });

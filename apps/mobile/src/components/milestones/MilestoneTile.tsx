@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { dateText } from '../../text/dates';
-import { countText, durationText, joinParts } from '../../text/wording';
+import { countText, hoursText, joinParts } from '../../text/wording';
 import type { Milestone } from '../../hooks/useMilestones';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -26,7 +26,7 @@ export function MilestoneTile({
   const backgroundColor = useTheme().tint;
   const title = countText(hours, 'hour');
   const state = reachedOn ? `Reached ${dateText(reachedOn, 'date')}` : 'Locked';
-  const toGo = isNext && `${durationText(hours * 60 - minutes)} to go`;
+  const toGo = isNext && `${hoursText(hours * 60 - minutes)} to go`;
   return (
     <Card
       accessible

@@ -39,7 +39,12 @@ export function ActivityStoryCard({ activity, figures }: ActivityStoryCardProps)
         </View>
       </View>
       <View style={styles.part}>
-        <AppText>{activityMoodsText(moods, activity)}</AppText>
+        <View>
+          <AppText variant="smallLabel" tone="muted">
+            Across all mornings with a mood
+          </AppText>
+          <AppText>{activityMoodsText(moods, activity)}</AppText>
+        </View>
         <MoodBars moods={moods} activity={activity} />
         {isInHistory && (
           <TextLink

@@ -21,16 +21,15 @@ const ROW_HEIGHT = MIN_TARGET + 2;
 const COLUMN = 100 / WEEKDAYS.length;
 const INSET = { across: 1.2, down: 4 };
 
-interface HeatmapProps {
-  figures: MonthFigures;
+interface HeatmapProps extends Pick<MonthFigures, 'month' | 'days'> {
   activity: ActivityId | null;
 }
 
-export function Heatmap({ figures, activity }: HeatmapProps): ReactElement {
+export function Heatmap({ month, days, activity }: HeatmapProps): ReactElement {
   const theme = useTheme();
   const today = useToday();
-  const offset = weekdayOf(`${figures.month}-01`);
-  const cells = figures.days.map((summary, index) => {
+  const offset = weekdayOf(`${month}-01`);
+  const cells = days.map((summary, index) => {
     const shade = shadeOf(summary, activity);
     return {
       summary,
@@ -93,10 +92,7 @@ export function Heatmap({ figures, activity }: HeatmapProps): ReactElement {
           </DayCell>
         ))}
       </View>
-      <HeatmapLegend
-        activity={activity}
-        hasFrozen={figures.days.some(({ state }) => state === 'frozen')}
-      />
+      <HeatmapLegend activity={activity} hasFrozen={days.some(({ state }) => state === 'frozen')} />
     </Card>
   );
 }

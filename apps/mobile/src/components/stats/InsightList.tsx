@@ -2,14 +2,11 @@
 
 import { insightsOf, type Insight, type MonthFigures } from '@morning/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { countText } from '../../text/wording';
-import { useTheme } from '../../hooks/useTheme';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
-import { Icon, type IconName } from '../common/Icon';
-import { layout } from '../common/layout';
+import type { IconName } from '../common/Icon';
+import { IconLine } from '../common/IconLine';
 
 const KINDS: Record<Insight['kind'], { title: string; unit: string; icon: IconName }> = {
   mood: { title: 'Most common mood', unit: 'session', icon: 'emoticon-happy-outline' },
@@ -28,22 +25,14 @@ interface InsightListProps {
 }
 
 export function InsightList({ figures }: InsightListProps): ReactElement | null {
-  const borderLeftColor = useTheme().accent;
   const insights = insightsOf(figures);
   if (insights.length === 0) return null;
   return (
-    <View style={layout.stack}>
+    <Card>
       <Heading>Insights</Heading>
       {insights.map((insight) => (
-        <Card key={insight.kind} style={[layout.row, styles.card, { borderLeftColor }]}>
-          <Icon name={KINDS[insight.kind].icon} />
-          <AppText style={layout.fill}>{sentenceOf(insight)}</AppText>
-        </Card>
+        <IconLine key={insight.kind} icon={KINDS[insight.kind].icon} text={sentenceOf(insight)} />
       ))}
-    </View>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { borderLeftWidth: 4 },
-});

@@ -1,15 +1,16 @@
 /** All of Stats for the chosen month. */
 
-import type { ActivityId } from '@morning/rules';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
+import { useChosenActivity } from '../../hooks/useChosenActivity';
 import { useStats } from '../../hooks/useStats';
 import { dateText } from '../../text/dates';
 import { ActivityFilter } from '../common/ActivityFilter';
-import { AppText } from '../common/AppText';
+import { Title } from '../common/Heading';
 import { IconButton } from '../common/IconButton';
 import { layout } from '../common/layout';
+import { Page } from '../common/Page';
 import { ActivityStoryCard } from './ActivityStoryCard';
 import { Heatmap } from './Heatmap';
 import { InsightList } from './InsightList';
@@ -18,12 +19,12 @@ import { MonthTotals } from './MonthTotals';
 
 export function MonthStats(): ReactElement {
   const { figures, hasEarlierMonth, hasLaterMonth, step } = useStats();
-  const [activity, setActivity] = useState<ActivityId | null>(null);
+  const { activity, choose, reveal, page, onLayoutAboveCard } = useChosenActivity();
   const title = dateText(figures.month, 'monthAndYear');
   useChangeAnnouncement(title);
   return (
-    <>
-      <View>
+    <Page ref={page}>
+      <View onLayout={onLayoutAboveCard} style={layout.stack}>
         <View style={layout.tightRow}>
           <IconButton
             icon="chevron-left"
@@ -32,15 +33,7 @@ export function MonthStats(): ReactElement {
             onPress={() => step(-1)}
           />
           <View aria-live="polite" collapsable={false} style={layout.fill}>
-            <AppText
-              variant="title"
-              role="heading"
-              aria-level={1}
-              centered
-              maxFontSizeMultiplier={1.5}
-            >
-              {title}
-            </AppText>
+            <Title centered>{title}</Title>
           </View>
           <IconButton
             icon="chevron-right"
@@ -49,13 +42,13 @@ export function MonthStats(): ReactElement {
             onPress={() => step(1)}
           />
         </View>
-        <ActivityFilter value={activity} onChange={setActivity} />
+        <ActivityFilter value={activity} onChange={choose} />
+        <Heatmap {...figures} activity={activity} />
       </View>
-      <Heatmap figures={figures} activity={activity} />
       {activity && <ActivityStoryCard activity={activity} figures={figures} />}
       <MonthTotals {...figures} />
-      <MonthTallies {...figures} />
+      <MonthTallies {...figures} onPick={reveal} />
       <InsightList figures={figures} />
-    </>
+    </Page>
   );
 }

@@ -2,18 +2,17 @@
 
 import type { MonthFigures } from '@morning/rules';
 import type { ReactElement } from 'react';
+import { hoursFigure } from '../../text/wording';
 import { Figure, Figures } from '../common/Figures';
 
-// Every session length is a whole number of quarter hours.
-const QUARTERS = ['', '¼', '½', '¾'];
+type Totals = Pick<MonthFigures, 'completed' | 'minutes' | 'completionPercent'>;
 
-export function MonthTotals({ completed, minutes, completionPercent }: MonthFigures): ReactElement {
-  const hours = `${Math.floor(minutes / 60) || ''}${QUARTERS[(minutes % 60) / 15]}` || '0';
+export function MonthTotals({ completed, minutes, completionPercent }: Totals): ReactElement {
   const rate = `${completionPercent}%`;
   return (
     <Figures>
       <Figure label="Completed" value={completed} />
-      <Figure label="Hours" value={hours} />
+      <Figure label="Hours" value={hoursFigure(minutes)} />
       <Figure label="Completion" value={rate} spoken={`Completion rate: ${rate}`} />
     </Figures>
   );

@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { DOING } from '../../text/activityStory';
 import { countText } from '../../text/wording';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -21,7 +22,7 @@ interface MoodBarsProps {
 interface Side {
   name: 'with' | 'without';
   tone: Tone;
-  basis: string;
+  legend: string;
   percents: Record<MoodId, number>;
 }
 
@@ -63,11 +64,11 @@ export const MoodBars = memo(function MoodBars({
 }: MoodBarsProps): ReactElement | null {
   const theme = useTheme();
   if (!withIt.percents) return null;
-  const basis = countText(withIt.sessions, 'session');
-  const sides: Side[] = [{ name: 'with', tone: activity, basis, percents: withIt.percents }];
+  const legend = `${countText(withIt.sessions, 'session')} with ${DOING[activity]}`;
+  const sides: Side[] = [{ name: 'with', tone: activity, legend, percents: withIt.percents }];
   if (withoutIt.percents) {
     const { sessions, percents } = withoutIt;
-    sides.push({ name: 'without', tone: 'muted', basis: String(sessions), percents });
+    sides.push({ name: 'without', tone: 'muted', legend: `${sessions} without`, percents });
   }
   return (
     <>
@@ -75,14 +76,11 @@ export const MoodBars = memo(function MoodBars({
         <MoodRow key={mood.id} mood={mood} sides={sides} />
       ))}
       <View accessible style={styles.legend}>
-        <AppText variant="tiny" tone="muted">
-          All time:
-        </AppText>
         {sides.map((side) => (
           <View key={side.name} style={[layout.tightRow, layout.shrink]}>
             <View style={[styles.dot, styles[side.name], { backgroundColor: theme[side.tone] }]} />
             <AppText variant="tiny" tone="muted" style={layout.shrink}>
-              {`${side.basis} ${side.name}`}
+              {side.legend}
             </AppText>
           </View>
         ))}

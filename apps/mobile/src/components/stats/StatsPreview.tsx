@@ -1,12 +1,6 @@
 /** What a free user sees of Stats: blurred sample figures, never their own, and Unlock. */
 
-import {
-  daysOfMonth,
-  monthFigures,
-  newSession,
-  type MonthFigures,
-  type Session,
-} from '@morning/rules';
+import { daysOfMonth, type DayState, type DaySummary } from '@morning/rules';
 import { useNavigation } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
@@ -16,31 +10,25 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
-import { PageTitle } from '../common/Page';
+import { Page, PageTitle } from '../common/Page';
 import { Heatmap } from './Heatmap';
 import { MonthTotals } from './MonthTotals';
 
 const SAMPLE_MONTH = '2026-06';
-// A character a day: completed, abandoned or none.
+// A character a day.
 const SAMPLE_DAYS = 'cccc.c.ccacc..ccccc.cc.ccacc.c';
+const STATES: Record<string, DayState> = { c: 'complete', a: 'partial' };
 
-function sampleFigures(): MonthFigures {
-  const moment = { now: 0, today: `${SAMPLE_MONTH}-30`, utcOffsetMinutes: 0 };
-  const sessions = daysOfMonth(SAMPLE_MONTH).flatMap((localDate, index): Session[] => {
-    if (SAMPLE_DAYS[index] === '.') return [];
-    const session = newSession({ id: localDate, plannedMinutes: 60, soundId: null }, moment);
-    return [
-      { ...session, localDate, status: SAMPLE_DAYS[index] === 'c' ? 'completed' : 'abandoned' },
-    ];
-  });
-  return monthFigures({ sessions, freezes: [] }, SAMPLE_MONTH, moment);
+function sampleDay(day: string, index: number): DaySummary {
+  const state = STATES[SAMPLE_DAYS.charAt(index)] ?? 'empty';
+  return { day, state, minutes: 0, activities: [], sessions: [] };
 }
 
 export function StatsPreview(): ReactElement {
   const navigation = useNavigation();
-  const figures = sampleFigures();
+  const days = daysOfMonth(SAMPLE_MONTH).map(sampleDay);
   return (
-    <>
+    <Page>
       <PageTitle title="Stats" />
       <Card>
         <Heading>See your month at a glance</Heading>
@@ -51,15 +39,8 @@ export function StatsPreview(): ReactElement {
         <Button title="Unlock" onPress={() => navigation.navigate('Paywall')} />
       </Card>
       <View aria-hidden style={styles.sample}>
-        {/* With no session behind it, a day is not a button. */}
-        <Heatmap
-          figures={{
-            ...figures,
-            days: figures.days.map((day) => ({ ...day, sessions: [] })),
-          }}
-          activity={null}
-        />
-        <MonthTotals {...figures} />
+        <Heatmap month={SAMPLE_MONTH} days={days} activity={null} />
+        <MonthTotals completed={21} minutes={21 * 60} completionPercent={91} />
         {/* Without the method, Android draws only a tint. */}
         <BlurView
           intensity={30}
@@ -68,7 +49,7 @@ export function StatsPreview(): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       </View>
-    </>
+    </Page>
   );
 }
 

@@ -8,16 +8,19 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
 import { ProgressBar } from '../common/ProgressBar';
+import { Tappable } from '../common/Tappable';
 
 interface TallyBarProps extends Tally<Mood | Activity> {
   outOf: number;
   tone?: Tone;
+  onPress?: () => void;
 }
 
-export function TallyBar({ item, count, outOf, tone }: TallyBarProps): ReactElement {
+export function TallyBar({ item, count, outOf, tone, onPress }: TallyBarProps): ReactElement {
   const caption = `${count} of ${outOf}`;
-  return (
-    <View accessible role="group" aria-label={`${item.label}: ${caption}`} style={layout.row}>
+  const label = `${item.label}: ${caption}`;
+  const bar = (
+    <>
       <Icon name={item.icon} tone={tone} />
       <View style={styles.body}>
         <View style={layout.spread}>
@@ -28,10 +31,21 @@ export function TallyBar({ item, count, outOf, tone }: TallyBarProps): ReactElem
         </View>
         <ProgressBar count={count} outOf={outOf} tone={tone} />
       </View>
+    </>
+  );
+  return onPress ? (
+    <Tappable role="button" label={label} onPress={onPress} style={[layout.row, styles.row]}>
+      {bar}
+      <Icon name="chevron-right" size="sm" tone="muted" />
+    </Tappable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={[layout.row, styles.row]}>
+      {bar}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md },
   body: { flex: 1, gap: spacing.xs },
 });

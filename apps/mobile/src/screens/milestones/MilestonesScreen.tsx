@@ -6,7 +6,7 @@ import { layout } from '../../components/common/layout';
 import { Page, PageTitle } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { MilestoneTile } from '../../components/milestones/MilestoneTile';
-import { durationText } from '../../text/wording';
+import { hoursText } from '../../text/wording';
 import { useMilestones } from '../../hooks/useMilestones';
 
 export function MilestonesScreen(): ReactElement {
@@ -15,7 +15,7 @@ export function MilestonesScreen(): ReactElement {
     <Screen>
       {/* With no control in it, the page takes the focus itself so that a keyboard can scroll it. */}
       <Page tabIndex={0}>
-        <PageTitle title="Milestones" subtitle={`${durationText(minutes)} completed`} />
+        <PageTitle title="Milestones" subtitle={`${hoursText(minutes)} completed`} />
         <View style={layout.wrap}>
           {milestones.map((milestone) => (
             <MilestoneTile key={milestone.hours} {...milestone} minutes={minutes} />

@@ -2,16 +2,11 @@
 
 import { STATS } from '@morning/rules';
 import type { ReactElement } from 'react';
-import { Page } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
 import { MonthStats } from '../../components/stats/MonthStats';
 import { StatsPreview } from '../../components/stats/StatsPreview';
 import { useIsLocked } from '../../hooks/useRecords';
 
 export function StatsScreen(): ReactElement {
-  return (
-    <Screen>
-      <Page>{useIsLocked(STATS) ? <StatsPreview /> : <MonthStats />}</Page>
-    </Screen>
-  );
+  return <Screen>{useIsLocked(STATS) ? <StatsPreview /> : <MonthStats />}</Screen>;
 }
