@@ -21,7 +21,7 @@ const JOURNEYS: Record<string, Journey> = {
     for (const name of ['Start', 'End early', 'Keep going', 'End early', 'End session']) {
       await tap(app.button(name));
     }
-    for (const [index, name] of ['Skip', 'Save'].entries()) {
+    for (const [index, name] of ['Skip mood', 'Save'].entries()) {
       await tap(app.button('Start'));
       await app.page.clock.setFixedTime(START + (index + 1) * 61 * MINUTE);
       await app.radio('Calm').press('Space');

@@ -1,7 +1,7 @@
 /** Reading the log back: scrolling History, long notes, and weeks of varied mornings. */
 
 import { ACTIVITIES, entryOf, MOODS, SESSION_LENGTHS } from '@morning/rules';
-import { DAY, MINUTE, runEnding, TODAY, variedHistory } from '../testing/histories';
+import { DAY, MINUTE, runEnding, sessionAt, TODAY, variedHistory } from '../testing/histories';
 import { chance, pick, seededRandom } from '../testing/random';
 import { expect, test } from './support/app';
 
@@ -73,6 +73,15 @@ test('each page starts at its top, with Earlier and Later in view', async ({ app
   await expect(app.button(/^Later/)).toBeInViewport({ ratio: 1 });
   await app.button(/^Earlier/).tap();
   await expect(app.text('Sunday, 3 January')).toBeInViewport();
+});
+
+test('a long note leaves "Also that day" in view', async ({ app }) => {
+  const note = 'Tea\n'.repeat(80);
+  await app.open({
+    sessions: ['06:00', '20:30'].map((at) => sessionAt('2027-01-05', at, { note })),
+  });
+  await app.button(/^Tuesday, 5 January/).tap();
+  await expect(app.button(/^Also that day/)).toBeInViewport({ ratio: 1 });
 });
 
 test("a year's walks read back, page by page, as they were logged", async ({ app, page }) => {

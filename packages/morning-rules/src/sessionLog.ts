@@ -39,6 +39,11 @@ export function isBlankLog({ mood, activities, note }: SessionLog): boolean {
   return mood === null && activities.length === 0 && note.trim() === '';
 }
 
+/** Whether a row, a page or a day's card offers "Add activities", given the sessions it shows. */
+export function offersAddActivities(shown: readonly SessionLog[]): boolean {
+  return shown.every(isBlankLog);
+}
+
 export function isSameLog(a: SessionLog, b: SessionLog): boolean {
   return (
     a.mood === b.mood &&

@@ -8,13 +8,13 @@ import {
   type Session,
 } from '@morning/rules';
 import { useMemo } from 'react';
-import { briefDayText } from '../text/dates';
+import { lastDoneText } from '../text/dates';
 import { useSessions, useToday } from './useRecords';
 
 export interface EarlierMornings {
   /** What "Same as last time" offers. */
   lastTime: ActivityId[];
-  /** Such as "yesterday". */
+  /** Such as "Monday". */
   lastDone: Partial<Record<ActivityId, string>>;
 }
 
@@ -29,7 +29,7 @@ export function useEarlierMornings(saved: Session, isEdit: boolean): EarlierMorn
     const lastDone: EarlierMornings['lastDone'] = {};
     for (const { id } of isEdit ? [] : ACTIVITIES) {
       const earlier = lastTimeBefore(sessions, session, id);
-      if (earlier) lastDone[id] = briefDayText(earlier.localDate, today);
+      if (earlier) lastDone[id] = lastDoneText(earlier.localDate, today);
     }
     return { lastTime: offersLastTime ? activitiesLastTime(sessions, session) : [], lastDone };
   }, [sessions, localDate, startedAt, today, isEdit, offersLastTime]);

@@ -42,7 +42,8 @@ export function useNoteInView(): NoteInView {
       },
       onContentSizeChange: (_, content) => resized({ content }),
       onScroll: ({ nativeEvent }) => measured({ scrolled: nativeEvent.contentOffset.y }),
-      scrollEventThrottle: 32,
+      // Above 16, Android drops events, and never sends the last.
+      scrollEventThrottle: 16,
     },
     onNoteLayout: ({ nativeEvent }) => measured({ note: nativeEvent.layout.height }),
     room: isTyping ? room : undefined,

@@ -19,6 +19,8 @@ const DATE_PATTERNS = {
   monthAndYear: 'MMMM yyyy',
 } as const;
 
+const WITH_YEAR = { long: 'full', short: 'date', dayAndMonth: 'date' } as const;
+
 export function dateText(date: Day | Month, style: keyof typeof DATE_PATTERNS): string {
   return format(parseISO(date), DATE_PATTERNS[style]);
 }
@@ -27,26 +29,25 @@ export function yearOf(date: Day | Month): string {
   return date.slice(0, 4);
 }
 
-/** The day in words, with its year only when that is not this year. */
-export function dayText(day: Day, today: Day): string {
-  return dateText(day, yearOf(day) === yearOf(today) ? 'long' : 'full');
+/** In that style, or with its year when that differs from the year of `seenFrom`. */
+export function dateWithYearIfOther(
+  day: Day,
+  style: keyof typeof WITH_YEAR,
+  seenFrom: Day,
+): string {
+  return dateText(day, yearOf(day) === yearOf(seenFrom) ? style : WITH_YEAR[style]);
 }
 
-/** "Thu 19 Mar", or with its year in place of the weekday when that differs from the other day's. */
-export function shortDayText(day: Day, other: Day): string {
-  return dateText(day, yearOf(day) === yearOf(other) ? 'short' : 'date');
+export function todayYesterdayOrDate(day: Day, today: Day): string {
+  const word = ['Today', 'Yesterday'][dayNumber(today) - dayNumber(day)];
+  return word ?? dateWithYearIfOther(day, 'long', today);
 }
 
-export function nearDayText(day: Day, today: Day): string {
-  return ['Today', 'Yesterday'][dayNumber(today) - dayNumber(day)] ?? dayText(day, today);
-}
-
-/** As short as is still clear: "yesterday", "Monday", "3 Jan". */
-export function briefDayText(day: Day, today: Day): string {
+/** "Monday" within the week, then "3 Jan". Today and yesterday go without saying. */
+export function lastDoneText(day: Day, today: Day): string | undefined {
   const daysAgo = dayNumber(today) - dayNumber(day);
-  if (daysAgo >= 0 && daysAgo < 7)
-    return ['today', 'yesterday'][daysAgo] ?? dateText(day, 'weekday');
-  return dateText(day, yearOf(day) === yearOf(today) ? 'dayAndMonth' : 'date');
+  if (daysAgo < 2) return undefined;
+  return daysAgo < 7 ? dateText(day, 'weekday') : dateWithYearIfOther(day, 'dayAndMonth', today);
 }
 
 export function zeroPadded(value: number): string {

@@ -1,7 +1,7 @@
 /** What became of the streak, and what is at stake, in words. */
 
 import type { Day, StreakNews } from '@morning/rules';
-import { dateText, nearDayText } from './dates';
+import { dateText, todayYesterdayOrDate } from './dates';
 import { joinParts, listText } from './wording';
 
 const REASONS = {
@@ -31,6 +31,6 @@ export function streakNewsText({ streak, frozen, unfrozen, outlook }: StreakNews
 
 export function stakeText(streakDay: number | null, day: Day, today: Day): string {
   return streakDay === null
-    ? `${nearDayText(day, today)} already counts towards your streak.`
+    ? `${todayYesterdayOrDate(day, today)} already counts towards your streak.`
     : `Reach zero for day ${streakDay} of your streak.`;
 }

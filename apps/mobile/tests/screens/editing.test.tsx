@@ -1,5 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { AWKWARD_NOTE, runEnding, sessionOn, TODAY } from '../../../../testing/histories';
+import {
+  AWKWARD_NOTE,
+  runEnding,
+  sessionAt,
+  sessionOn,
+  TODAY,
+} from '../../../../testing/histories';
 import {
   choose,
   control,
@@ -139,7 +145,7 @@ test('an edit from before a check-in was saved is not offered over it', async ()
   const sessions = [sessionOn(TODAY)];
   await open({ sessions, checkIn: sessions, edit: [sessionOn(TODAY, { note: 'Old' })] });
   await type('Note', 'New');
-  await tap('Skip');
+  await tap('Skip mood');
   await editRow();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('New');
 });
@@ -163,6 +169,28 @@ describe('Add activities', () => {
       expect(offers()).toEqual([]);
     },
   );
+
+  test.each(['completed', 'abandoned'])(
+    'is on card, row and page of a blank %s session',
+    async (status) => {
+      await open({ sessions: [sessionOn(TODAY, { status })] });
+      expect(offers()).toHaveLength(1);
+      await goTo('History');
+      expect(offers()).toHaveLength(2);
+      await press(rows()[0]);
+      expect(offers()).toHaveLength(3);
+    },
+  );
+
+  test("is not on today's card when another of the day's sessions has a log", async () => {
+    await open({
+      sessions: [
+        sessionOn(TODAY),
+        sessionAt(TODAY, '05:00', { mood: 'calm', status: 'abandoned' }),
+      ],
+    });
+    expect(offers()).toEqual([]);
+  });
 
   test('on a History row opens the form itself', async () => {
     await open({ sessions: [sessionOn('2027-01-04')] });

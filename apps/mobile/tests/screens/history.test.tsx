@@ -42,7 +42,7 @@ test('a new morning is on top, whatever filter History was left on', async () =>
   await goTo('Home');
   await runToZero();
   await tick('Read');
-  await tap('Skip');
+  await tap('Skip mood');
   await goTo('History');
   expect(topRow()).toBe('Wednesday, 6 January 2027, 60 minutes, Read');
 });

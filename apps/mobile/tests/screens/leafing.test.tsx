@@ -77,3 +77,13 @@ test("a day's pages link to each other, and a day lit for Walked opens the walk"
   expectText('6:00 · 60 minutes');
   expect(control('button', 'Also that day: 20:30 · 45 min')).toBeOnTheScreen();
 });
+
+test('on a day with two sessions, a step and the question before Delete give the time', async () => {
+  await open({ sessions: [sessionOn('2027-01-05'), sessionAt('2027-01-05', '20:30')] });
+  await tap(/^Tuesday, 5 January/);
+  expectText('20:30');
+  await tap('Later: 20:30');
+  expectText('6:00');
+  await tap('Delete');
+  expectText(/^The session of Tuesday, 5 January at 20:30 will be gone/);
+});

@@ -44,7 +44,7 @@ test('the draft survives a kill after each step, and Skip keeps ticks and note',
   expectText('How did you feel?');
   expectText('Limit reached · 2,000 / 2,000');
   expect(control('radio', 'Focused')).toBeChecked();
-  await tap('Skip');
+  await tap('Skip mood');
   expectText('Milestone reached: 1 hour');
   expect(stored('sessions:2027-01')[0]).toMatchObject({
     mood: null,
@@ -58,11 +58,11 @@ test('Same as last time adds ticks and removes none', async () => {
   await runToZero();
   await tick('Read');
   await tap('Same as last time: Stretched, Walked');
-  await tap('Skip');
+  await tap('Skip mood');
   expect(control('button', /^Today is done.*min, Stretched, Read, Walked$/)).toBeOnTheScreen();
 });
 
-test('each activity says when it was last done before this session', async () => {
+test('each activity says when it was last done before this session, unless that was yesterday', async () => {
   const hints = () => screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityHint);
   await open(
     {
@@ -77,7 +77,7 @@ test('each activity says when it was last done before this session', async () =>
   );
   await runToZero();
   expect(hints()).toEqual([
-    'Last done yesterday',
+    undefined,
     'Last done Monday',
     'Last done 3 Jan',
     'Last done 20 Dec 2026',
@@ -123,4 +123,27 @@ test('a change reported as one check-in closes does not land in the next', async
   await tap('Skip');
   await act(async () => onChangeText('Late'));
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+});
+
+test.each([
+  ['today', TODAY, undefined],
+  ['two days ago', '2027-01-04', 'Last done Monday'],
+  ['six days ago', '2026-12-31', 'Last done Thursday'],
+  ['a week ago', '2026-12-30', 'Last done 30 Dec 2026'],
+])('the hint of an activity last done %s', async (_, day, hint) => {
+  await open({ sessions: [sessionOn(day, { activities: ['read'] })] }, `${TODAY}T09:00Z`);
+  await runToZero();
+  expect(control('checkbox', 'Read').props.accessibilityHint).toBe(hint);
+});
+
+test.each([
+  ['a mood', () => choose('Calm')],
+  ['a tick', () => tick('Read')],
+  ['a note', () => type('Note', 'A bad night')],
+])('Skip reads "Skip mood" once there is %s', async (_, enter) => {
+  await open();
+  await runToZero();
+  expectText('Skip');
+  await enter();
+  expectText('Skip mood');
 });

@@ -235,7 +235,7 @@ test('a draft is kept while its month cannot be read', async () => {
   await type('Note', 'Frost');
   phone.disk.unreadable.add(JANUARY);
   await relaunch();
-  await tap('Skip');
+  await tap('Skip mood');
   phone.disk.unreadable.clear();
   await relaunch();
   await goTo('History');

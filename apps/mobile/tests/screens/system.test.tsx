@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BlurView } from 'expo-blur';
 import {
   AccessibilityInfo,
@@ -52,6 +52,20 @@ test('the note and Save stay above the keyboard, and no gap stays after it', asy
   await setKeyboard(0);
   expect(gapUnderSave()).toBe(gap);
   expect(StyleSheet.flatten(note().props.style).maxHeight).toBeUndefined();
+});
+
+test('the fade at the foot of the form goes after a flick, even on Android', async () => {
+  await open();
+  await runToZero();
+  const page = () => screen.UNSAFE_getByType(ScrollView);
+  layOut(page(), 400);
+  layOut(note(), 96);
+  fireEvent(page(), 'contentSizeChange', 390, 700);
+  expect(screen.getByTestId('more-below')).toBeOnTheScreen();
+  // Android drops an event that follows too soon on another, unless the throttle is under 17.
+  const reported = page().props.scrollEventThrottle < 17 ? [40, 300] : [40];
+  for (const y of reported) fireEvent.scroll(page(), { nativeEvent: { contentOffset: { y } } });
+  expect(screen.queryByTestId('more-below')).toBeNull();
 });
 
 test('the bars, the window and the keyboard follow the theme', async () => {

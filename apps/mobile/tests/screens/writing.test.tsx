@@ -55,7 +55,7 @@ test('ten years of full Japanese notes load whole, with no value near 2 MB', asy
 
 test.each([
   ['Save', 'calm'],
-  ['Skip', null],
+  ['Skip mood', null],
 ])('%s leaves Check-in while writes fail, and says "saved" once it is', async (button, mood) => {
   await open();
   phone.disk.beforeWrite = () => 'fail';
@@ -107,7 +107,7 @@ test('a draft stays stored until its session is', async () => {
   await runToZero();
   await type('Note', 'Frost');
   phone.disk.beforeWrite = (key) => (key.includes('sessions') ? 'fail' : 'ok');
-  await tap('Skip');
+  await tap('Skip mood');
   await relaunch();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Frost');
 });

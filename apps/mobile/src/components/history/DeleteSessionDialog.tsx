@@ -4,7 +4,7 @@ import type { Session } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { useToday } from '../../hooks/useRecords';
 import { useDeletion } from '../../hooks/useSessionDetail';
-import { dayText } from '../../text/dates';
+import { dateWithYearIfOther, startTimeText } from '../../text/dates';
 import { joinParts } from '../../text/wording';
 import { Dialog } from '../common/Dialog';
 
@@ -15,8 +15,9 @@ interface DeleteSessionDialogProps {
 
 export function DeleteSessionDialog({ session, onClose }: DeleteSessionDialogProps): ReactElement {
   const { streakBefore, streakAfter, confirm } = useDeletion(session);
+  const date = dateWithYearIfOther(session.localDate, 'long', useToday());
   const sentences = [
-    `The session of ${dayText(session.localDate, useToday())} will be gone for good.`,
+    `The session of ${date} at ${startTimeText(session)} will be gone for good.`,
     streakAfter < streakBefore &&
       `Your current streak will drop from ${streakBefore} to ${streakAfter}.`,
     'Your best streak and milestones stay.',

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import type { Leafing } from '../../hooks/useSessionDetail';
 import { useTheme } from '../../hooks/useTheme';
-import { dayText, shortDayText } from '../../text/dates';
+import { dateWithYearIfOther, startTimeText } from '../../text/dates';
 import { joinParts } from '../../text/wording';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
@@ -26,12 +26,13 @@ export function LeafBar({ earlier, later, turnTo, day, activity }: LeafBarProps)
 
   function linkTo(direction: string, session?: Session): ComponentProps<typeof TextLink> {
     if (!session) return { title: direction, disabled: true };
+    const nameIn = (style: 'short' | 'long'): string =>
+      session.localDate === day
+        ? startTimeText(session)
+        : dateWithYearIfOther(session.localDate, style, day);
     return {
-      title: shortDayText(session.localDate, day),
-      label: joinParts(
-        [`${direction}: ${dayText(session.localDate, day)}`, followed?.label ?? ''],
-        ', ',
-      ),
+      title: nameIn('short'),
+      label: joinParts([`${direction}: ${nameIn('long')}`, followed?.label ?? ''], ', '),
       onPress: () => turnTo(session),
     };
   }

@@ -1,6 +1,6 @@
 /** A session's mood and activities, in one card. */
 
-import { entryOf, isBlankLog, MOODS, type SessionLog } from '@morning/rules';
+import { entryOf, MOODS, offersAddActivities, type SessionLog } from '@morning/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -31,7 +31,7 @@ function Part({ title, children }: { title: string; children: ReactNode }): Reac
 
 function Activities({ log, onAdd }: LogCardProps): ReactElement {
   if (log.activities.length > 0) return <ActivityChips ids={log.activities} />;
-  if (!isBlankLog(log)) return <AppText tone="muted">No activities logged</AppText>;
+  if (!offersAddActivities([log])) return <AppText tone="muted">No activities logged</AppText>;
   return (
     <TextLink place="page" title={ADD_ACTIVITIES} icon="plus" onPress={onAdd} style={styles.add} />
   );

@@ -3,9 +3,9 @@
 import {
   activitiesIn,
   entryOf,
-  isBlankLog,
   isCompleted,
   MOODS,
+  offersAddActivities,
   type ActivityId,
   type Session,
 } from '@morning/rules';
@@ -83,7 +83,7 @@ export const SessionRow = memo(function SessionRow({
     >
       <View style={layout.spread}>
         <AppText variant="strong">{dateText(localDate, 'short')}</AppText>
-        {isCompleted(session) && isBlankLog(session) ? (
+        {offersAddActivities([session]) ? (
           <TouchArea onPress={() => openForm(session)} style={styles.invitation}>
             <AppText variant="smallLabel" tone="accent">
               {ADD_ACTIVITIES}

@@ -3,7 +3,7 @@
 import { isCompleted, type Session } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { useToday } from '../../hooks/useRecords';
-import { dayText } from '../../text/dates';
+import { dateWithYearIfOther } from '../../text/dates';
 import { timingText } from '../../text/wording';
 import { EARLY_END_ICON, Icon } from '../common/Icon';
 import { PageTitle } from '../common/Page';
@@ -16,7 +16,7 @@ export function SessionTitle({ session }: SessionTitleProps): ReactElement {
   return (
     <PageTitle
       emblem={!isCompleted(session) && <Icon name={EARLY_END_ICON} size="lg" tone="muted" />}
-      title={dayText(session.localDate, useToday())}
+      title={dateWithYearIfOther(session.localDate, 'long', useToday())}
       subtitle={timingText(session, 'minutes')}
     />
   );

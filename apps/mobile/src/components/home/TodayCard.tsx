@@ -1,6 +1,6 @@
 /** Today's morning, once there is one. It opens the session. */
 
-import { isBlankLog, isCompleted, sessionToOpen, type DaySummary } from '@morning/rules';
+import { isCompleted, offersAddActivities, sessionToOpen, type DaySummary } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -57,7 +57,7 @@ export function TodayCard({ sessions, minutes, activities }: DaySummary): ReactE
         </View>
         {activities.length > 0 && <ActivityChips ids={activities} />}
       </Tappable>
-      {sessions.every(isBlankLog) && (
+      {offersAddActivities(sessions) && (
         <TextLink
           place="page"
           title={ADD_ACTIVITIES}

@@ -1,5 +1,6 @@
 /** Check-in: mood, activities and a note for the session that just ended. */
 
+import { isBlankLog } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { ActionBar } from '../../components/common/ActionBar';
 import { Icon } from '../../components/common/Icon';
@@ -9,7 +10,7 @@ import { Screen } from '../../components/common/Screen';
 import { LogForm } from '../../components/log/LogForm';
 import { useCheckIn } from '../../hooks/useCheckIn';
 import { useToday } from '../../hooks/useRecords';
-import { nearDayText, startTimeText } from '../../text/dates';
+import { todayYesterdayOrDate, startTimeText } from '../../text/dates';
 import { joinParts } from '../../text/wording';
 
 export function CheckInScreen(): ReactElement | null {
@@ -22,13 +23,16 @@ export function CheckInScreen(): ReactElement | null {
       emblem={<Icon name="white-balance-sunny" size="xl" />}
       title={`${draft.plannedMinutes} screen-free minutes`}
       subtitle={joinParts([
-        `${nearDayText(draft.localDate, today)}, ${startTimeText(draft)}`,
+        `${todayYesterdayOrDate(draft.localDate, today)}, ${startTimeText(draft)}`,
         streakDay > 0 && `day ${streakDay} of your streak`,
       ])}
     />
   );
   const footer = (
-    <ActionBar main={{ title: 'Save', onPress: save }} other={{ title: 'Skip', onPress: skip }}>
+    <ActionBar
+      main={{ title: 'Save', onPress: save }}
+      other={{ title: isBlankLog(draft) ? 'Skip' : 'Skip mood', onPress: skip }}
+    >
       {needsMood && (
         <Notice message="Choose a mood to save. Skip keeps your activities and note without one." />
       )}

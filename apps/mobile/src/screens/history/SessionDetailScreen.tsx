@@ -47,7 +47,10 @@ function JournalPage({ session, activity }: JournalPageProps): ReactElement {
       </TopBar>
       {/* Each session gets a new page, which starts at its top. */}
       <Page key={session.id} tabIndex={0}>
-        <SessionTitle session={session} />
+        <View>
+          <SessionTitle session={session} />
+          <SameDayLinks {...leafing} />
+        </View>
         <LogCard log={session} onAdd={edit} />
         {session.note.trim() !== '' && (
           <Card>
@@ -56,7 +59,6 @@ function JournalPage({ session, activity }: JournalPageProps): ReactElement {
             </AppText>
           </Card>
         )}
-        <SameDayLinks {...leafing} />
       </Page>
       {isAsking && <DeleteSessionDialog session={session} onClose={() => setIsAsking(false)} />}
     </Screen>
