@@ -1,10 +1,8 @@
 /** When the check for missed days runs, and over which days. */
 
 import { earlierOf, monthOf, shiftDay } from './days';
-import { coverEnds, coverMissedDays, FREEZES_PER_MONTH } from './freezes';
-import { sessionsOfDay } from './history';
-import type { Day, Entitlement, Moment, ReadFault, Records, Session } from './records.types';
-import { countedDays } from './streak';
+import { coverMissedDays, firstDayLapsed, FREEZES_PER_MONTH } from './freezes';
+import type { Day, Entitlement, Moment, ReadFault, Records } from './records.types';
 import { isRunning } from './timer';
 
 /** What the app may not know yet. */
@@ -20,42 +18,35 @@ function restsOnUnread(faults: readonly ReadFault[], first: Day): boolean {
   const reach = monthOf(shiftDay(first, -2 * FREEZES_PER_MONTH - 1));
   return faults.some(
     ({ part, month, kind }) =>
-      kind === 'unavailable' &&
-      (month ? month >= reach : ['freezes', 'settings', 'entitlement'].includes(part)),
+      kind === 'unavailable' && (month ? month >= reach : ['freezes', 'settings'].includes(part)),
   );
 }
 
-function isOverdue(entitlement: Entitlement | null, now: number): boolean {
-  return (
-    !!entitlement?.premium && !!entitlement.expiresAt && Date.parse(entitlement.expiresAt) <= now
-  );
-}
-
-/** Tells a corrected clock, which leaves one stray morning at most, from a clock set back. */
-function isLivingOn(today: Day, sessions: readonly Session[]): boolean {
-  const newest = sessions[0]?.localDate ?? today;
-  return (
-    countedDays(sessions, shiftDay(today, 1), newest).size <= 1 &&
-    sessionsOfDay(sessions, today).length > 0
-  );
+/** The cached plan did not load, or is past its end: only the purchase service can tell. */
+function isPlanInDoubt(held: Entitlement | null, doubts: Doubts, now: number): boolean {
+  if (!held) return doubts.faults.some(({ part }) => part === 'entitlement');
+  const endsAt = held.premium && held.expiresAt ? Date.parse(held.expiresAt) : Infinity;
+  return doubts.isPlanUnconfirmed && endsAt <= now;
 }
 
 export function checkMissedDays(records: Records, moment: Moment, doubts: Doubts): Records {
   const { sessions, settings, entitlement } = records;
   const { today } = moment;
   const until = earlierOf(sessions.find(isRunning)?.localDate ?? today, today);
-  if (settings.lastStreakCheckDate === until) return records;
+  const checked = settings.lastStreakCheckDate;
+  // Only Start moves the date back. Here a wrong clock would open settled gaps to freezes again.
+  if (checked && checked >= until) return records;
 
-  const first = settings.lastStreakCheckDate ?? until;
-  // Moving the check date back opens settled gaps to freezes again.
-  if (first > until && !isLivingOn(today, sessions)) return records;
-  if (restsOnUnread(doubts.faults, first)) return records;
-  if (doubts.isPlanUnconfirmed && isOverdue(entitlement, moment.now)) return records;
-
-  const covered = { first, until: earlierOf(until, coverEnds(entitlement, moment) ?? first) };
+  const first = checked ?? until;
+  if (restsOnUnread(doubts.faults, first) || isPlanInDoubt(entitlement, doubts, moment.now)) {
+    return records;
+  }
+  const coverEnds = entitlement?.premium ? until : firstDayLapsed(entitlement, moment);
   return {
     ...records,
-    freezes: coverMissedDays(records, covered, moment),
+    freezes: coverEnds
+      ? coverMissedDays(records, { first, until: earlierOf(until, coverEnds) }, moment)
+      : records.freezes,
     settings: { ...settings, lastStreakCheckDate: until },
   };
 }

@@ -2,16 +2,19 @@
 
 import { monthOf, shiftDay, wallClockAt } from './days';
 import type { Day, DayRecords, Entitlement, Moment, Month, StreakFreeze } from './records.types';
-import { countedDays, isCounted, streaksThrough } from './streak';
+import { countedDaysSince, isCounted, streaksThrough } from './streak';
 
 export const FREEZES_PER_MONTH = 2;
 
-/** Freezes cover the days before this one: up to today, or as far as a lapsed plan still ran. */
-export function coverEnds(entitlement: Entitlement | null, moment: Moment): Day | null {
-  if (entitlement?.premium) return moment.today;
-  if (!entitlement?.expiresAt) return null;
+/** The first day on which a plan that has lapsed no longer ran. */
+export function firstDayLapsed(entitlement: Entitlement | null, moment: Moment): Day | null {
+  if (!entitlement?.expiresAt || entitlement.premium) return null;
   const lastInstant = Date.parse(entitlement.expiresAt) - 1;
   return shiftDay(wallClockAt(lastInstant, moment.utcOffsetMinutes).day, 1);
+}
+
+export function hasFreeze(freezes: readonly StreakFreeze[], day: Day): boolean {
+  return freezes.some(({ coveredDate }) => coveredDate === day);
 }
 
 /** A wrong clock can freeze days to come. Such a freeze is used only once its day is missed. */
@@ -32,21 +35,17 @@ export function coverMissedDays(
   { first, until }: { first: Day; until: Day },
   { now, today }: Moment,
 ): readonly StreakFreeze[] {
-  if (first >= until) return freezes;
-  const counted = countedDays(sessions, first, until);
+  const counted = countedDaysSince(sessions, first);
   // A check that had to wait can span several streaks, and each gap in one is covered in turn.
-  const gapStarts = [...counted].sort().map((day) => shiftDay(day, 1));
+  const gapStarts = [...counted].reverse().map((day) => shiftDay(day, 1));
   if (streaksThrough({ sessions, freezes }, first).current > 0) gapStarts.unshift(first);
   for (const start of gapStarts) {
     for (let day = start; day < until && !counted.has(day); day = shiftDay(day, 1)) {
-      const held = freezes.find(({ coveredDate }) => coveredDate === day);
-      // One that a wrong clock gave ahead of time is applied anew, so that Home tells of it.
-      if (held && Date.parse(held.appliedAt) <= now) continue;
-      const others = freezes.filter((freeze) => freeze !== held);
+      if (hasFreeze(freezes, day)) continue;
       const monthKey = monthOf(day);
-      if (freezesLeft({ sessions, freezes: others }, monthKey, today) === 0) break;
+      if (freezesLeft({ sessions, freezes }, monthKey, today) === 0) break;
       const appliedAt = new Date(now).toISOString();
-      freezes = [...others, { id: `freeze-${day}`, coveredDate: day, monthKey, appliedAt }];
+      freezes = [...freezes, { id: `freeze-${day}`, coveredDate: day, monthKey, appliedAt }];
     }
   }
   return freezes;

@@ -16,6 +16,7 @@ export * from './premium';
 export type * from './records.types';
 export * from './sessionLog';
 export * from './settings';
+export * from './start';
 export * from './streak';
 export * from './streakNews';
 export * from './timer';

@@ -1,11 +1,11 @@
 /** The figures that Stats shows for one month. */
 
 import { ACTIVITIES, MOODS, type Activity, type Mood } from './catalog';
-import { daysOfMonth, earlierOf, monthOf } from './days';
+import { daysOfMonth, monthOf } from './days';
 import { summariseDays, type DaySummary } from './daySummaries';
 import { listedSessions, sessionsOfMonth } from './history';
 import type { DayRecords, Moment, Month, Session } from './records.types';
-import { latestDay } from './streak';
+import { earliestDay, latestDay } from './streak';
 import { completedMinutes, isCompleted } from './timer';
 
 /** Fewer observations than this say nothing worth telling. */
@@ -54,7 +54,7 @@ export function monthRange(
   sessions: readonly Session[],
   moment: Moment,
 ): { first: Month; last: Month } {
-  const firstDay = earlierOf(sessions.at(-1)?.localDate ?? moment.today, moment.today);
+  const firstDay = earliestDay(sessions, moment.today);
   return { first: monthOf(firstDay), last: monthOf(latestDay(sessions, moment)) };
 }
 

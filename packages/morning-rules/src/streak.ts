@@ -1,15 +1,13 @@
 /** Runs of consecutive counted days. */
 
-import { dayNumber, laterOf } from './days';
-import { sessionsOfDay } from './history';
+import { dayNumber, earlierOf, laterOf } from './days';
+import { sessionsOfDay, sessionsSince } from './history';
 import type { Day, DayRecords, Moment, Session } from './records.types';
 import { hasBegun, isCompleted } from './timer';
 
 export interface Streaks {
   current: number;
   longest: number;
-  /** The longest of the runs before the current one. */
-  longestEarlier: number;
 }
 
 // A day takes the highest mark that applies; a day with no mark breaks the run.
@@ -18,10 +16,7 @@ const COUNTED = 2;
 
 /** Today, frozen days and a running session's start date bridge a run and add nothing to it. */
 export function streaksThrough({ sessions, freezes }: DayRecords, today: Day): Streaks {
-  let earliest = today;
-  for (const { localDate } of sessions) if (localDate < earliest) earliest = localDate;
-
-  const origin = dayNumber(earliest);
+  const origin = dayNumber(earliestDay(sessions, today));
   const marks = new Uint8Array(dayNumber(today) - origin + 1);
   const mark = (day: Day, value: number): void => {
     const index = dayNumber(day) - origin;
@@ -34,16 +29,17 @@ export function streaksThrough({ sessions, freezes }: DayRecords, today: Day): S
   }
 
   let current = 0;
-  let longestEarlier = 0;
+  let longest = 0;
   for (const value of marks) {
-    if (value === COUNTED) {
-      current += 1;
-    } else if (value !== BRIDGED) {
-      longestEarlier = Math.max(longestEarlier, current);
-      current = 0;
-    }
+    if (value === COUNTED) current += 1;
+    else if (value !== BRIDGED) current = 0;
+    longest = Math.max(longest, current);
   }
-  return { current, longest: Math.max(longestEarlier, current), longestEarlier };
+  return { current, longest };
+}
+
+export function earliestDay(history: readonly Session[], today: Day): Day {
+  return earlierOf(history.at(-1)?.localDate ?? today, today);
 }
 
 /** Today, or after travel westwards the date of a morning that is already done. */
@@ -56,13 +52,10 @@ export function streaksNow(records: DayRecords, moment: Moment): Streaks {
   return streaksThrough(records, latestDay(records.sessions, moment));
 }
 
-/** The days from `first` to `last`, both included, that have a completed session. */
-export function countedDays(sessions: readonly Session[], first: Day, last: Day): Set<Day> {
-  const days = new Set<Day>();
-  for (const { status, localDate } of sessions) {
-    if (localDate >= first && localDate <= last && status === 'completed') days.add(localDate);
-  }
-  return days;
+/** That day and the later ones that have a completed session, newest first. */
+export function countedDaysSince(history: readonly Session[], first: Day): Set<Day> {
+  const completed = sessionsSince(history, first).filter(isCompleted);
+  return new Set(completed.map(({ localDate }) => localDate));
 }
 
 export function isCounted(history: readonly Session[], day: Day): boolean {

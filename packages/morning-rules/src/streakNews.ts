@@ -1,87 +1,72 @@
 /** What there is to say of the streak today: its freezes, its break, and what today means. */
 
-import { monthOf, shiftDay, wallClockAt } from './days';
-import { coverEnds, freezesLeft, frozenDays } from './freezes';
-import type { Day, DayRecords, Entitlement, Moment, Settings } from './records.types';
-import { isCounted, latestDay, streaksThrough, type Streaks } from './streak';
+import { monthOf, shiftDay, shiftMonth, wallClockAt } from './days';
+import { freezesLeft, frozenDays, hasFreeze } from './freezes';
+import type { Day, DayRecords, Moment, Settings } from './records.types';
+import { isCounted, latestDay, streaksNow } from './streak';
 import { isCompleted } from './timer';
+import { firstChartDay } from './week';
+
+const SHORTEST_WORTH_TELLING = 3;
 
 export interface StreakRecords
   extends DayRecords, Pick<Settings, 'bestStreak' | 'lastStreakCheckDate'> {
-  entitlement: Entitlement | null;
+  /** The first day on which the plan now held no longer ran. */
+  lapsedFrom: Day | null;
 }
 
 export interface StreakNews {
   streak: number;
   /** The days that were frozen today, in order. */
   frozen: Day[];
-  /** A break that the user may have counted on a freeze to prevent. */
+  /** The day that broke the streak, where the records prove why no freeze covered it. */
   unfrozen: { day: Day; reason: 'noFreezeLeft' | 'premiumEnded' } | null;
-  outlook: 'canGrow' | 'startsAgain' | 'passedBest' | null;
+  outlook: 'canGrow' | 'startsAgain' | 'longest' | null;
 }
 
 function frozenToday(records: DayRecords, { today, utcOffsetMinutes }: Moment): Day[] {
   // Yesterday's freeze is news today, even if a wrong clock gave it ahead of time.
   const yesterday = shiftDay(today, -1);
+  const lastMonth = shiftMonth(monthOf(today), -1);
   const freezes = records.freezes.filter(
-    ({ coveredDate, appliedAt }) =>
+    ({ coveredDate, monthKey, appliedAt }) =>
       coveredDate === yesterday ||
-      wallClockAt(Date.parse(appliedAt), utcOffsetMinutes).day === today,
+      (monthKey >= lastMonth && wallClockAt(Date.parse(appliedAt), utcOffsetMinutes).day === today),
   );
   return frozenDays({ ...records, freezes }, today).sort();
 }
 
-function firstGapAfter(day: Day, records: DayRecords): Day {
-  const next = shiftDay(day, 1);
-  const isCovered =
-    records.freezes.some(({ coveredDate }) => coveredDate === next) ||
-    isCounted(records.sessions, next);
-  return isCovered ? firstGapAfter(next, records) : next;
+/** Until the check has run, a day may only look missed, or may yet be frozen. */
+function isSettled({ lastStreakCheckDate }: StreakRecords, today: Day): boolean {
+  return (lastStreakCheckDate ?? '') >= today;
 }
 
-function unfrozenGap(
-  records: StreakRecords,
-  frozen: Day[],
-  moment: Moment,
-): StreakNews['unfrozen'] {
-  const { sessions, entitlement, lastStreakCheckDate } = records;
-  const lastAlive =
-    frozen.at(-1) ??
-    sessions.find((each) => each.localDate < moment.today && isCompleted(each))?.localDate;
-  if (!lastAlive) return null;
-  const day = firstGapAfter(lastAlive, records);
-  if (day >= moment.today || day >= (lastStreakCheckDate ?? day)) return null;
+function unfrozenBreak(records: StreakRecords, moment: Moment): StreakNews['unfrozen'] {
+  const { sessions, freezes, lapsedFrom } = records;
+  const last = sessions.find((each) => each.localDate < moment.today && isCompleted(each));
+  if (!last || !isSettled(records, moment.today)) return null;
+  let day = shiftDay(last.localDate, 1);
+  while (hasFreeze(freezes, day)) day = shiftDay(day, 1);
 
-  const end = coverEnds(entitlement, moment);
-  if (end && day < end && freezesLeft(records, monthOf(day), day) === 0) {
-    return { day, reason: 'noFreezeLeft' };
-  }
-  // Only a plan's end stops a check that has freezes left, whatever has been bought since.
-  return frozen.length > 0 || day === end ? { day, reason: 'premiumEnded' } : null;
+  if (day >= moment.today || day < firstChartDay(sessions, moment)) return null;
+  if (lapsedFrom && lapsedFrom <= day) return { day, reason: 'premiumEnded' };
+  return freezesLeft(records, monthOf(day), day) === 0 ? { day, reason: 'noFreezeLeft' } : null;
 }
 
-function outlookOf(
-  { sessions, bestStreak, lastStreakCheckDate }: StreakRecords,
-  { current, longestEarlier }: Streaks,
-  day: Day,
-): StreakNews['outlook'] {
-  if (current === 0) {
-    // Until the check has run, a freeze may yet save the streak.
-    return longestEarlier > 0 && (lastStreakCheckDate ?? '') >= day ? 'startsAgain' : null;
-  }
-  if (!isCounted(sessions, day)) return 'canGrow';
-  const hasJustPassed = longestEarlier > 0 && current === longestEarlier + 1;
-  return hasJustPassed && current >= bestStreak ? 'passedBest' : null;
+function outlookOf(records: StreakRecords, streak: number, moment: Moment): StreakNews['outlook'] {
+  const { sessions, bestStreak } = records;
+  if (streak === 0)
+    return bestStreak > 0 && isSettled(records, moment.today) ? 'startsAgain' : null;
+  if (!isCounted(sessions, latestDay(sessions, moment))) return 'canGrow';
+  return streak >= Math.max(bestStreak, SHORTEST_WORTH_TELLING) ? 'longest' : null;
 }
 
 export function streakNews(records: StreakRecords, moment: Moment): StreakNews {
-  const day = latestDay(records.sessions, moment);
-  const streaks = streaksThrough(records, day);
-  const frozen = frozenToday(records, moment);
+  const streak = streaksNow(records, moment).current;
   return {
-    streak: streaks.current,
-    frozen,
-    unfrozen: unfrozenGap(records, frozen, moment),
-    outlook: outlookOf(records, streaks, day),
+    streak,
+    frozen: frozenToday(records, moment),
+    unfrozen: unfrozenBreak(records, moment),
+    outlook: outlookOf(records, streak, moment),
   };
 }

@@ -6,8 +6,10 @@ import type { Moment, Session } from './records.types';
 const MOST_DAYS_BETWEEN_ZONES = 2;
 const CHIME_WINDOW_MS = 2000;
 
+export type SessionChoices = Pick<Session, 'id' | 'plannedMinutes' | 'soundId'>;
+
 export function newSession(
-  choices: Pick<Session, 'id' | 'plannedMinutes' | 'soundId'>,
+  choices: SessionChoices,
   { now, today, utcOffsetMinutes }: Moment,
 ): Session {
   const startedAt = new Date(now).toISOString();

@@ -3,7 +3,7 @@
 import { daysFrom, shiftDay, weekdayOf } from './days';
 import { summariseDays, type DaySummary } from './daySummaries';
 import { sessionsSince } from './history';
-import type { DayRecords, Moment, Session } from './records.types';
+import type { Day, DayRecords, Moment, Session } from './records.types';
 import { isBlankLog } from './sessionLog';
 import { latestDay } from './streak';
 import { minutesSpent } from './timer';
@@ -29,8 +29,12 @@ function isSlip(session: Session): boolean {
   return session.status === 'abandoned' && minutesSpent(session) < 1 && isBlankLog(session);
 }
 
+export function firstChartDay(history: readonly Session[], moment: Moment): Day {
+  return shiftDay(latestDay(history, moment), -6);
+}
+
 export function lastSevenDays(records: DayRecords, moment: Moment): DaySummary[] {
-  const first = shiftDay(latestDay(records.sessions, moment), -6);
+  const first = firstChartDay(records.sessions, moment);
   const sessions = sessionsSince(records.sessions, first).filter((each) => !isSlip(each));
   return summariseDays({ ...records, sessions }, daysFrom(first, 7), moment);
 }

@@ -1,6 +1,7 @@
 /** What Home shows and does. */
 
 import {
+  firstDayLapsed,
   isCompleted,
   lastSevenDays,
   streakNews,
@@ -11,7 +12,6 @@ import {
   type WeekProgress,
 } from '@morning/rules';
 import { useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { useRecordStore } from '../store/recordStore';
 import { startSession } from '../store/sessionActions';
 import { useDayRecords, useMoment, useSetting } from './useRecords';
@@ -49,13 +49,10 @@ export function useStreakNews(): StreakNews {
   const moment = useMoment();
   const bestStreak = useSetting('bestStreak');
   const lastStreakCheckDate = useSetting('lastStreakCheckDate');
-  // Without the time of its check, which changes at every launch.
-  const entitlement = useRecordStore(
-    useShallow((state) => state.entitlement && { ...state.entitlement, checkedAt: null }),
-  );
+  const lapsedFrom = useRecordStore(({ entitlement }) => firstDayLapsed(entitlement, moment));
   return useMemo(
-    () => streakNews({ ...records, bestStreak, lastStreakCheckDate, entitlement }, moment),
-    [records, bestStreak, lastStreakCheckDate, entitlement, moment],
+    () => streakNews({ ...records, bestStreak, lastStreakCheckDate, lapsedFrom }, moment),
+    [records, bestStreak, lastStreakCheckDate, lapsedFrom, moment],
   );
 }
 

@@ -1,11 +1,10 @@
 /** Starting and ending a session, and deleting it later. */
 
 import {
+  afterStart,
   endSession,
-  newSession,
   withoutSession,
   withSession,
-  type Session,
   type SessionLength,
 } from '@morning/rules';
 import { currentMoment, now } from '../services/clock/clock';
@@ -15,18 +14,13 @@ import { catchUpWithClock } from './clockActions';
 import { changeRecords } from './persistence';
 import { selectRunning, selectSettings, useRecordStore } from './recordStore';
 
-function keepSession(session: Session): void {
-  changeRecords(({ sessions }) => ({ sessions: withSession(sessions, session) }));
-}
-
 export function startSession(plannedMinutes: SessionLength): void {
   const state = useRecordStore.getState();
-  if (selectRunning(state)) return;
   const moment = currentMoment();
   if (moment.today !== state.moment.today) catchUpWithClock();
-  const { soundId } = selectSettings(state);
-  tapFeedback();
-  keepSession(newSession({ id: uniqueId(), plannedMinutes, soundId }, moment));
+  const choices = { id: uniqueId(), plannedMinutes, soundId: selectSettings(state).soundId };
+  changeRecords((records) => afterStart(records, choices, moment));
+  if (!selectRunning(state)) tapFeedback();
 }
 
 export function endSessionEarly(): void {
@@ -34,7 +28,9 @@ export function endSessionEarly(): void {
   if (!running) return;
   const ended = endSession(running, now());
   // After zero the completion wins, and catching up records it.
-  if (ended.status === 'abandoned') keepSession(ended);
+  if (ended.status === 'abandoned') {
+    changeRecords(({ sessions }) => ({ sessions: withSession(sessions, ended) }));
+  }
   catchUpWithClock();
 }
 

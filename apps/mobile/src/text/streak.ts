@@ -16,7 +16,7 @@ export function streakNewsText({ streak, frozen, unfrozen, outlook }: StreakNews
   const outlooks = {
     canGrow: `A full session today makes it ${streak + 1}.`,
     startsAgain: 'A new streak starts with your next morning.',
-    passedBest: 'Your longest streak yet.',
+    longest: 'You are on your longest streak.',
   };
   return joinParts(
     [

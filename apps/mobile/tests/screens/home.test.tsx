@@ -4,6 +4,7 @@ import {
   choose,
   completeMorning,
   control,
+  deleteRow,
   expectNoText,
   expectStreaks,
   expectText,
@@ -19,6 +20,7 @@ import {
 } from '../support/phone';
 
 const GENTLE_LINE = 'A new streak starts with your next morning.';
+const LONGEST = 'You are on your longest streak.';
 const startStyle = () => expect(control('button', 'Start'));
 
 test('Home says what the app is for until a session is completed', async () => {
@@ -76,7 +78,7 @@ test('a frozen day is marked on chart and heatmap, and told of for one day', asy
   await open({ sessions: runEnding(TODAY, 4), premium: true });
   await relaunch(2 * DAY);
   await completeMorning();
-  expectText('A freeze covered Thursday, 7 January.');
+  expectText(`A freeze covered Thursday, 7 January. ${LONGEST}`);
   await relaunch(DAY);
   expectNoText(/freeze/);
   expect(namesOf('day-column')).toContain('Thursday, 7 January: frozen');
@@ -118,11 +120,45 @@ test('the streak card says what today means, and has no line with nothing to say
   await relaunch(DAY);
   expectText('A full session today makes it 2.');
   await completeMorning();
-  await relaunch();
-  expectText('Your longest streak yet.');
-  await relaunch(DAY);
-  await completeMorning();
   expect(line()).toBeNull();
+});
+
+test('a first streak is called the longest on each counted day', async () => {
+  await open({ sessions: runEnding('2027-01-05', 6) });
+  expectNoText(LONGEST);
+  await completeMorning();
+  expectText(LONGEST);
+});
+
+test('a streak is the longest on a tie and past it, though the earlier run has lost a day', async () => {
+  const earlier = runEnding('2026-12-10', 5).slice(1);
+  await open({
+    sessions: [...earlier, ...runEnding('2027-01-05', 4)],
+    settings: { bestStreak: 5 },
+  });
+  for (const streak of [5, 6]) {
+    await completeMorning();
+    expectStreaks(streak, streak);
+    expectText(LONGEST);
+    await relaunch(DAY);
+  }
+});
+
+test('a break that a deletion made is not put down to the plan', async () => {
+  await open({
+    sessions: [sessionOn('2027-01-03'), sessionOn('2027-01-05')],
+    premium: true,
+    settings: { lastStreakCheckDate: '2027-01-03' },
+  });
+  await deleteRow();
+  await goTo('Home');
+  expectText(`A freeze covered Monday, 4 January. ${GENTLE_LINE}`);
+});
+
+test('a year after a break, Home says nothing of it', async () => {
+  await open({ sessions: runEnding('2027-03-10', 4), premium: true }, '2027-03-10T08:00Z');
+  await relaunch(365 * DAY);
+  expectText(GENTLE_LINE);
 });
 
 test('End early names the stake, and the chart keeps the attempt', async () => {

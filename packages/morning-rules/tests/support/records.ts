@@ -4,7 +4,10 @@ import { TODAY } from '../../../../testing/histories';
 import {
   byNewest,
   catchUp,
+  DEFAULT_SETTINGS,
+  firstDayLapsed,
   monthOf,
+  streakNews,
   streaksNow,
   type CachedEntitlement,
   type Day,
@@ -55,3 +58,9 @@ export function openOn(records: Records, today = TODAY, time = '12:00', faults: 
 export const frozenDays = ({ freezes }: Pick<Records, 'freezes'>) =>
   freezes.map(({ coveredDate }) => coveredDate);
 export const streakIn = (records: Records) => streaksNow(records, momentOn()).current;
+
+export function newsOf(records: Records, today = TODAY) {
+  const moment = momentOn(today);
+  const lapsedFrom = firstDayLapsed(records.entitlement, moment);
+  return streakNews({ ...DEFAULT_SETTINGS, ...records.settings, ...records, lapsedFrom }, moment);
+}

@@ -16,7 +16,7 @@ interface StreakLineProps {
 
 function iconOf({ frozen, outlook }: StreakNews): IconName {
   if (frozen.length > 0) return 'snowflake';
-  return outlook === 'passedBest' ? 'star-outline' : 'weather-sunset-up';
+  return outlook === 'longest' ? 'star-outline' : 'weather-sunset-up';
 }
 
 export function StreakLine({ news }: StreakLineProps): ReactElement | null {
