@@ -26,6 +26,7 @@ const JOURNEYS: Record<string, Journey> = {
       await app.page.clock.setFixedTime(START + (index + 1) * 61 * MINUTE);
       await app.radio('Calm').press('Space');
       await tap(app.button(name));
+      await tap(app.text('Morning saved'));
     }
     for (const way of [/^Today is done/, /^Tuesday, 5 January/]) {
       await tap(app.button(way));

@@ -27,6 +27,27 @@ test('a second tap that goes down in time does nothing, however late it lifts', 
   await expect(app.radio('Rain')).toBeChecked();
 });
 
+test('a tap on a toast that lies over Start starts nothing, and nor does a second', async ({
+  app,
+  page,
+}) => {
+  await app.open(SEED);
+  await app.completeMorning();
+  const toast = app.text('Morning saved');
+  const { x, y, width, height } = (await toast.boundingBox())!;
+  const spot = { x: x + width - 2, y: y + height / 2 };
+  await app.button('Start').evaluate((start, at) => {
+    // Whatever the layout, Start is then under the finger.
+    const box = start.getBoundingClientRect();
+    start.style.translate = `${at.x - box.x - 20}px ${at.y - box.y - 20}px`;
+  }, spot);
+  for (const at of [0, 200]) await touch(page, spot, LATER + at, 60);
+  await expect(toast).toBeHidden({ timeout: 2000 });
+  await expect(app.timer).toBeHidden();
+  await touch(page, spot, LATER + 2000, 60);
+  await expect(app.timer).toBeVisible();
+});
+
 test('four quick taps on Show go four months on', async ({ app }) => {
   await app.open(SEED);
   await app.goTo('History');

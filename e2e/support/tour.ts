@@ -75,7 +75,7 @@ export async function tour(app: App, visit: (name: string) => Promise<void>): Pr
   await app.button('Cancel').tap();
   await app.button('Back').tap();
   await app.rows.first().waitFor();
-  if (await app.button('Go to month').isVisible()) {
+  if ((await app.rows.count()) > 1) {
     await app.button('Go to month').tap();
     await visit('month-dialog');
     await app.button(/^March 2026/).tap();

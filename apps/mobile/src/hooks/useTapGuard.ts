@@ -2,6 +2,7 @@
 
 import { useId, useRef } from 'react';
 import { Platform, type ViewProps } from 'react-native';
+import { clearToasts } from '../store/toastStore';
 
 const DOUBLE_TAP_MS = 350;
 const SAME_SPOT = 24;
@@ -33,12 +34,16 @@ function contactOf(event?: TouchEvent): Contact | undefined {
   return x && y ? { x, y, at } : undefined;
 }
 
-function isStray(control: string, down: Contact | undefined): boolean {
-  if (!down || !lastTap || lastTap.control === control) return false;
+function isSecondTap(down: Contact | undefined): boolean {
+  if (!down || !lastTap) return false;
   return (
     down.at - lastTap.at <= DOUBLE_TAP_MS &&
     Math.hypot(down.x - lastTap.x, down.y - lastTap.y) <= SAME_SPOT
   );
+}
+
+function isStray(control: string, down: Contact | undefined): boolean {
+  return isSecondTap(down) && lastTap?.control !== control;
 }
 
 function beginTap(event: TouchEvent): void {
@@ -48,7 +53,10 @@ function beginTap(event: TouchEvent): void {
 /** Gives whether the tap counts. */
 function endTap(control: string, event?: TouchEvent): boolean {
   const lift = contactOf(event);
-  const counts = !lift || !isStray(control, fingerDown ?? lift);
+  const down = lift && (fingerDown ?? lift);
+  const counts = !isStray(control, down);
+  // A double tap leaves the word that its first half worked.
+  if (!isSecondTap(down)) clearToasts();
   fingerDown = undefined;
   if (lift && counts) lastTap = { ...lift, control };
   return counts;

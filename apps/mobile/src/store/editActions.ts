@@ -10,13 +10,14 @@ import {
 } from '@morning/rules';
 import { now } from '../services/clock/clock';
 import { tapFeedback } from '../services/haptics/haptics';
-import { changeRecords, withdrawConfirmation } from './persistence';
+import { changeRecords } from './persistence';
 import { useRecordStore } from './recordStore';
+import { holdUntilStored } from './toastStore';
 
 /** An edit exists only while it differs from its session. */
 export function changeEdit(id: string, change: LogEdit): void {
   // An earlier save that is stored late must not seem to speak of this edit.
-  withdrawConfirmation();
+  holdUntilStored([]);
   changeRecords(({ sessions, edits }) => {
     const saved = findSession(sessions, id);
     if (!saved) return {};

@@ -8,15 +8,14 @@ import { adoptAsRecords, readTexts } from '../services/storage/readRecords';
 import { writeOf, writesSince } from '../services/storage/recordWrites';
 import { WriteQueue, type Write } from '../services/storage/writeQueue';
 import { NO_RECORDS, useRecordStore } from './recordStore';
-import { showToasts, type Toast } from './toastStore';
+import { holdUntilStored, showToasts, takeWaitingToasts, type Toast } from './toastStore';
 
 const { getState, setState } = useRecordStore;
 
-let toastsOnceSaved: Toast[] = [];
-
 const queue = new WriteQueue((outcome) => {
   setState({ isWriteFailing: outcome === 'failing' });
-  if (outcome === 'saved' && toastsOnceSaved.length > 0) showToasts(...toastsOnceSaved.splice(0));
+  const toasts = outcome === 'saved' ? takeWaitingToasts() : [];
+  if (toasts.length > 0) showToasts(...toasts);
 });
 
 const erasure: Write = {
@@ -31,21 +30,15 @@ const erasure: Write = {
   },
 };
 
-/** Drops the word that a change is saved, if it is still waiting. A milestone's toast stays owed. */
-export function withdrawConfirmation(): void {
-  toastsOnceSaved = toastsOnceSaved.filter(({ kind }) => kind === 'milestone');
-}
-
-/** The toasts show once the change is stored. */
+/** Any toasts show once the change is stored, in place of an earlier change's. */
 export function changeRecords(
   change: (records: Records) => Partial<Records>,
-  toasts: Toast[] = [],
+  toasts?: Toast[],
 ): void {
   const before = getState();
   if (before.phase === 'newerFormat') return;
   setState(change);
-  if (toasts.length > 0) withdrawConfirmation();
-  toastsOnceSaved.unshift(...toasts);
+  if (toasts) holdUntilStored(toasts);
   queue.add(writesSince(before, getState));
 }
 
@@ -55,7 +48,9 @@ export function retryWrites(): void {
 
 export function eraseRecords(): void {
   setState(({ entitlement }) => ({ ...NO_RECORDS, entitlement, faults: [] }));
-  toastsOnceSaved = [{ kind: 'done', text: 'All data deleted' }];
+  // A milestone that was still to be told has gone with the rest.
+  takeWaitingToasts();
+  holdUntilStored([{ kind: 'done', text: 'All data deleted' }]);
   queue.add([erasure]);
 }
 

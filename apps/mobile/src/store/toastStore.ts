@@ -1,26 +1,37 @@
-/** Short messages. They stack, so that two at once can both be read. */
+/** A toast's life: it may wait for its change to be stored, and shows until the user moves on. */
 
 import { create } from 'zustand';
 
-const TOAST_MS = 6000;
+const LONGEST_MS = 6000;
 
 export interface Toast {
   kind: 'done' | 'milestone' | 'problem';
   text: string;
 }
 
+/** They stack, so that two at once can both be read. */
 export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
+let waiting: Toast[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+/** For a tap on any control, or a screen that closes: no toast may seem to speak of what follows. */
 export function clearToasts(): void {
-  clearTimeout(timer);
-  if (useToastStore.getState().toasts.length > 0) useToastStore.setState({ toasts: [] });
+  if (useToastStore.getState().toasts.length > 0) showToasts();
 }
 
 /** Replaces whatever is showing. */
 export function showToasts(...toasts: Toast[]): void {
   clearTimeout(timer);
   useToastStore.setState({ toasts });
-  timer = setTimeout(clearToasts, TOAST_MS);
+  timer = setTimeout(clearToasts, LONGEST_MS);
+}
+
+/** These replace the word of an earlier change that is still waiting. A milestone stays owed. */
+export function holdUntilStored(toasts: Toast[]): void {
+  waiting = [...toasts, ...waiting.filter(({ kind }) => kind === 'milestone')];
+}
+
+export function takeWaitingToasts(): Toast[] {
+  return waiting.splice(0);
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY, MINUTE, runEnding, TODAY } from '../../../../testing/histories';
-import { touch } from '../support/finger';
+import { contact, touch } from '../support/finger';
 import {
   after,
   choose,
@@ -129,9 +129,10 @@ test('Monthly bought during Annual is added to its end, once', async () => {
   await choose(/^Monthly/);
   expectText('Buy adds Monthly to the end of your plan: premium until 6 Feb 2028.');
   const { onClick } = control('button', 'Buy').props;
-  act(() => onClick());
+  const press = () => act(() => onClick({ ...contact(), target: 1, currentTarget: 1 }));
+  press();
   await wait();
-  act(() => onClick());
+  press();
   await wait(1000);
   expectText('You have Monthly until 6 Feb 2028');
   expectText('Monthly · until 6 Feb 2028');

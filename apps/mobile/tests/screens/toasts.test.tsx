@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { runEnding, TODAY } from '../../../../testing/histories';
+import { contact, touch } from '../support/finger';
 import {
   after,
   completeMorning,
+  control,
+  deleteAllData,
   editRow,
   expectNoText,
   expectText,
@@ -47,6 +50,36 @@ test.each([0, 2000])(
     expectNoText('Changes saved');
   },
 );
+
+test('a toast takes its own touch, and goes', async () => {
+  await open();
+  await completeMorning();
+  await touch(screen.getByText('Morning saved'));
+  expectNoText('Morning saved');
+});
+
+test('a toast goes at a tap on a switch, but outlasts the second half of a double tap', async () => {
+  await open();
+  await goTo('Settings');
+  await touch(control('button', 'Restore purchases'));
+  await touch(screen.getByText('There is no purchase to restore.'));
+  expectText('There is no purchase to restore.');
+  for (const event of ['touchStart', 'touchEnd']) {
+    fireEvent(control('switch', 'Chime at the end'), event, contact(300, 500));
+  }
+  expectNoText('There is no purchase to restore.');
+});
+
+test('a milestone that was never stored is not told after Delete all data', async () => {
+  await open();
+  phone.disk.beforeWrite = () => 'fail';
+  await completeMorning();
+  await deleteAllData();
+  phone.disk.beforeWrite = () => 'ok';
+  await tap('Try again');
+  expectText('All data deleted');
+  expectNoText(/Milestone reached/);
+});
 
 test('a toast leaves with its screen, even without a tap', async () => {
   await open({ purchaseMode: 'fail' });

@@ -2,20 +2,14 @@
 
 import type { ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports
-import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { useClearStaleToasts } from '../../hooks/useToasts';
 
 export function GuardedPressable({ onPress, ...rest }: PressableProps): ReactElement {
   const { touchProps, counts } = useTapGuard();
-  const clearStaleToasts = useClearStaleToasts();
-  function press(event: GestureResponderEvent): void {
-    if (!counts(event)) return;
-    // The user has moved on, and a toast must not seem to speak of what comes next.
-    clearStaleToasts();
-    onPress?.(event);
-  }
-  return <Pressable {...rest} {...touchProps} onPress={press} />;
+  return (
+    <Pressable {...rest} {...touchProps} onPress={(event) => counts(event) && onPress?.(event)} />
+  );
 }
 
 /** Room for a finger that keyboards and screen readers skip, as they have a control of their own. */

@@ -1,12 +1,13 @@
-/** Shows the toasts at the foot of its parent, without taking any touches. */
+/** Shows the toasts at the foot of its parent. Each takes the touch that lands on it. */
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, SHADOW, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
-import { useToasts, type Toast } from '../../hooks/useToasts';
+import { clearToasts, useToastStore, type Toast } from '../../hooks/useToasts';
 import { AppText } from './AppText';
+import { GuardedPressable } from './GuardedPressable';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 
@@ -17,18 +18,23 @@ const ICONS: Record<Toast['kind'], IconName> = {
 };
 
 export function ToastHost(): ReactElement {
-  const toasts = useToasts();
+  const { toasts } = useToastStore();
   const backgroundColor = useTheme().toast;
   useAnnouncement(toasts.map(({ text }) => text).join('. '));
   return (
     <View role="status" style={styles.host}>
       {toasts.map(({ kind, text }) => (
-        <View key={text} style={[layout.snugRow, styles.toast, { backgroundColor }]}>
+        <GuardedPressable
+          key={text}
+          tabIndex={-1}
+          onPress={clearToasts}
+          style={[layout.snugRow, styles.toast, { backgroundColor }]}
+        >
           <Icon name={ICONS[kind]} size="sm" tone="onToast" />
           <AppText variant="label" tone="onToast" maxFontSizeMultiplier={1.5} style={layout.shrink}>
             {text}
           </AppText>
-        </View>
+        </GuardedPressable>
       ))}
     </View>
   );
@@ -42,7 +48,7 @@ const styles = StyleSheet.create({
     bottom: spacing.md,
     alignItems: 'center',
     gap: spacing.sm,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     maxWidth: '100%',
