@@ -1,7 +1,7 @@
 /** The one way to change records: in memory at once, and then in storage. */
 
 import type { Records } from '@morning/rules';
-import { eraseAllBut, finishDeletion } from '../services/storage/deletion';
+import { eraseAllBut, finishDeletion, markDeletion } from '../services/storage/deletion';
 import { NewerFormatError } from '../services/storage/keyAccess';
 import { DELETING_KEY } from '../services/storage/keys';
 import { adoptAsRecords, readTexts } from '../services/storage/readRecords';
@@ -18,13 +18,26 @@ const queue = new WriteQueue((outcome) => {
   if (toasts.length > 0) showToasts(...toasts);
 });
 
+function sessionIds(): string[] {
+  return getState().sessions.map(({ id }) => id);
+}
+
+/** During a deletion it fails unless the mark spares every session, or a launch would erase it. */
+function onceSpared(write: Write): Write {
+  async function run(): Promise<void> {
+    if (queue.has(DELETING_KEY)) await markDeletion(sessionIds());
+    await write.run();
+  }
+  return { ...write, run };
+}
+
 const erasure: Write = {
   key: DELETING_KEY,
   turn: -1,
   canMakeRoom: true,
   // It may need several tries, and must not cost what is recorded between them.
   async run() {
-    await eraseAllBut(getState().sessions.map(({ id }) => id));
+    await eraseAllBut(sessionIds());
     for (const write of writesSince(NO_RECORDS, getState)) await write.run();
     await finishDeletion();
   },
@@ -39,7 +52,7 @@ export function changeRecords(
   if (before.phase === 'newerFormat') return;
   setState(change);
   if (toasts) holdUntilStored(toasts);
-  queue.add(writesSince(before, getState));
+  queue.add(writesSince(before, getState).map(onceSpared));
 }
 
 export function retryWrites(): void {

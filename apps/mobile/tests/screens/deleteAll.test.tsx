@@ -94,6 +94,30 @@ describe('Delete all data', () => {
     await expectOnlyThePurchaseLeft();
   });
 
+  describe('whose mark is stuck', () => {
+    beforeEach(async () => {
+      await open(SEED);
+      let marks = 0;
+      phone.disk.beforeWrite = (key) =>
+        key.endsWith('deleting') && (marks += 1) > 1 ? 'fail' : 'ok';
+      await deleteAllData();
+      await completeMorning();
+    });
+
+    test('stores no morning that the next launch would erase, and says so', () => {
+      expectStreaks(1, 1);
+      expectText(/Couldn't save/);
+      expect([stored('deleting'), stored('sessions:2027-01')]).toEqual([[], null]);
+    });
+
+    test('stores that morning once it is free', async () => {
+      phone.disk.beforeWrite = () => 'ok';
+      await tap('Try again');
+      await relaunch();
+      expectStreaks(1, 1);
+    });
+  });
+
   describe('that keeps failing', () => {
     beforeEach(async () => {
       await open(SEED);

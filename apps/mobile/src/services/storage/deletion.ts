@@ -23,13 +23,19 @@ export function withoutDeleted(texts: KeyText[]): KeyText[] {
   return texts.filter((each) => survivesDeletion(each.key) || holdsAny(each, sessionIds));
 }
 
+export function markDeletion(sessionIds: readonly string[]): Promise<void> {
+  return AsyncStorage.setItem(DELETING_KEY, JSON.stringify(sessionIds));
+}
+
+/** Once this resolves, no stored mark would erase those sessions. */
 export async function eraseAllBut(sessionIds: readonly string[]): Promise<void> {
   // A full store refuses the mark, and deleting is how it gets room.
-  await AsyncStorage.setItem(DELETING_KEY, JSON.stringify(sessionIds)).catch(() => undefined);
+  const [marking] = await Promise.allSettled([markDeletion(sessionIds)]);
   // iOS no longer lists a key whose removal failed.
   const keys = [...new Set([...(await listKeys()), ...knownKeys()])];
   const texts = await Promise.all(keys.filter((key) => !survivesDeletion(key)).map(readText));
   await removeKeys(texts.filter((each) => !holdsAny(each, sessionIds)).map(({ key }) => key));
+  if (marking.status === 'rejected') await finishDeletion();
 }
 
 export function finishDeletion(): Promise<void> {

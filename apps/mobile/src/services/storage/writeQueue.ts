@@ -21,6 +21,10 @@ export class WriteQueue {
     return this.waiting.size === 0;
   }
 
+  has(key: string): boolean {
+    return this.waiting.has(key);
+  }
+
   add(writes: readonly Write[]): void {
     for (const write of writes) {
       const turn = Math.max(write.turn, this.waiting.get(write.key)?.turn ?? write.turn);
