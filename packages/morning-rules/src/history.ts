@@ -1,6 +1,7 @@
 /** The order of sessions, and look-ups in a history that is sorted newest first. */
 
 import type { ActivityId } from './catalog';
+import { MS_PER_DAY, wallClockAt } from './days';
 import type { Day, Moment, Month, Session } from './records.types';
 import { hasBegun, isRunning } from './timer';
 
@@ -49,6 +50,11 @@ export function countsInFigures(session: Session, moment: Moment): boolean {
 export function sessionsSince(history: readonly Session[], first: Day): readonly Session[] {
   const end = history.findIndex(({ localDate }) => localDate < first);
   return end === -1 ? history : history.slice(0, end);
+}
+
+/** After catching up, a session can only be running if it began within the last day. */
+export function runningSession(history: readonly Session[], { now }: Moment): Session | undefined {
+  return sessionsSince(history, wallClockAt(now - MS_PER_DAY, 0).day).find(isRunning);
 }
 
 export function sessionsOfDay(history: readonly Session[], day: Day): Session[] {

@@ -10,8 +10,8 @@ import { selectRunning, selectSettings, useRecordStore } from './recordStore';
 export function catchUpWithClock({ isPlanUnconfirmed } = { isPlanUnconfirmed: true }): void {
   const state = useRecordStore.getState();
   const moment = currentMoment();
-  useRecordStore.setState({ moment });
-  changeRecords((records) => catchUp(records, moment, { faults: state.faults, isPlanUnconfirmed }));
+  const doubts = { faults: state.faults, isPlanUnconfirmed };
+  changeRecords((records) => ({ ...catchUp(records, moment, doubts), moment }));
 
   const wasRunning = selectRunning(state);
   const { chimeOn, followSilentSwitch } = selectSettings(state);

@@ -4,8 +4,8 @@ import { MS_PER_MINUTE } from '@morning/rules';
 import { currentMoment, now } from '../services/clock/clock';
 import { isInForeground, onForeground } from '../services/device/foreground';
 import { onOtherWriter } from '../services/storage/otherWriters';
-import { catchUpWithClock } from './clockActions';
-import { copyStorageToMemory } from './persistence';
+import { catchUpWithClock, checkDeadline } from './clockActions';
+import { copyStorageToMemory, retryWrites } from './persistence';
 import { refreshEntitlement } from './purchaseStore';
 import { useRecordStore } from './recordStore';
 import { followSession, pollSound, stopSound } from './soundStore';
@@ -13,13 +13,23 @@ import { followSession, pollSound, stopSound } from './soundStore';
 async function confirmPlan(): Promise<void> {
   await refreshEntitlement();
   const { settings, moment } = useRecordStore.getState();
-  // The check for missed days waits for this answer once a plan is past its end.
-  if (settings.lastStreakCheckDate !== moment.today) catchUpWithClock({ isPlanUnconfirmed: false });
+  // The check for missed days waits for this answer while the plan is in doubt.
+  const isWaiting = (settings.lastStreakCheckDate ?? '') < moment.today;
+  if (isWaiting) catchUpWithClock({ isPlanUnconfirmed: false });
+}
+
+function hasDayOrZoneChanged(): boolean {
+  const { today, utcOffsetMinutes } = currentMoment();
+  const { moment } = useRecordStore.getState();
+  return today !== moment.today || utcOffsetMinutes !== moment.utcOffsetMinutes;
 }
 
 function resume(): void {
   if (useRecordStore.getState().phase !== 'ready') return;
-  catchUpWithClock();
+  // Within a day only a running session can have changed, so the history is left unread.
+  if (hasDayOrZoneChanged()) catchUpWithClock();
+  else checkDeadline();
+  retryWrites();
   pollSound();
   void confirmPlan();
 }
@@ -30,12 +40,6 @@ export async function loadAndCatchUp(): Promise<void> {
   catchUpWithClock();
   useRecordStore.setState({ phase: 'ready' });
   void confirmPlan();
-}
-
-function hasDayOrZoneChanged(): boolean {
-  const { today, utcOffsetMinutes } = currentMoment();
-  const { moment } = useRecordStore.getState();
-  return today !== moment.today || utcOffsetMinutes !== moment.utcOffsetMinutes;
 }
 
 /** Looks on every full minute, which catches midnight, travel and a changed clock alike. */

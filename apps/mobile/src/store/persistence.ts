@@ -7,7 +7,7 @@ import { DELETING_KEY } from '../services/storage/keys';
 import { adoptAsRecords, readTexts } from '../services/storage/readRecords';
 import { writeOf, writesSince } from '../services/storage/recordWrites';
 import { WriteQueue, type Write } from '../services/storage/writeQueue';
-import { NO_RECORDS, useRecordStore } from './recordStore';
+import { NO_RECORDS, useRecordStore, type RecordState } from './recordStore';
 import { holdUntilStored, showToasts, takeWaitingToasts, type Toast } from './toastStore';
 
 const { getState, setState } = useRecordStore;
@@ -45,7 +45,7 @@ const erasure: Write = {
 
 /** Any toasts show once the change is stored, in place of an earlier change's. */
 export function changeRecords(
-  change: (records: Records) => Partial<Records>,
+  change: (records: Records) => Partial<RecordState>,
   toasts?: Toast[],
 ): void {
   const before = getState();

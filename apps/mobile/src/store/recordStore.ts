@@ -1,7 +1,7 @@
 /** The records in memory, which are the truth while the app runs. */
 
 import {
-  isRunning,
+  runningSession,
   settingsInForce,
   type Moment,
   type ReadFault,
@@ -39,8 +39,8 @@ export const useRecordStore = create<RecordState>(() => ({
   isWriteFailing: false,
 }));
 
-export function selectRunning({ sessions }: Records): Session | undefined {
-  return sessions.find(isRunning);
+export function selectRunning({ sessions, moment }: RecordState): Session | undefined {
+  return runningSession(sessions, moment);
 }
 
 export function selectCheckIn({ checkIns }: Records): Session | undefined {

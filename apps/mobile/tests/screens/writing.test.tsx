@@ -217,3 +217,24 @@ test('a repeated Delete session deletes one, and returns to History', async () =
   await wait(1000);
   expect(rows()).toHaveLength(2);
 });
+
+test('a return on the same day reads none of the older sessions, and a new day does', async () => {
+  let reads = 0;
+  const { parse } = JSON;
+  const counted = (value) => new Proxy(value, { get: (own, key) => ((reads += 1), own[key]) });
+  const spy = jest
+    .spyOn(JSON, 'parse')
+    .mockImplementation((text) =>
+      parse(text, (_, value) => (value?.localDate < '2026-12' ? counted(value) : value)),
+    );
+  await open({ sessions: runEnding('2027-01-05', 90), premium: true });
+  spy.mockRestore();
+  for (const tab of ['History', 'Stats', 'Milestones', 'Settings', 'Home']) await goTo(tab);
+  reads = 0;
+  skip(60 * MINUTE);
+  await setAppState('active');
+  expect(reads).toBe(0);
+  skip(DAY);
+  await setAppState('active');
+  expect(reads).toBeGreaterThan(0);
+});
