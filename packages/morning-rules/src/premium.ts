@@ -9,9 +9,6 @@ export interface Gated {
   premium: boolean;
 }
 
-export const STATS: Gated = { premium: true };
-export const FREEZES: Gated = { premium: true };
-
 /** The cache alone decides, however old it is: only the purchase service can end premium. */
 export function isLocked(feature: Gated, entitlement: CachedEntitlement | null): boolean {
   return feature.premium && !entitlement?.premium;

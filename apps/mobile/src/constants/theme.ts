@@ -4,9 +4,9 @@ import type { ActivityId, ThemeId } from '@morning/rules';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
-export const radius = { sm: 4, md: 8, lg: 12, xl: 16, pill: 999 } as const;
+export const radius = { md: 8, lg: 12, pill: 999 } as const;
 
-export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24 } as const;
+export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xxl: 24 } as const;
 
 export const fontFamily = {
   regular: 'Nunito_400Regular',

@@ -1,14 +1,6 @@
 /** Subscriptions to single parts of the records, shared by the screens' hooks. */
 
-import {
-  isLocked,
-  type Day,
-  type DayRecords,
-  type Gated,
-  type Moment,
-  type Session,
-  type Settings,
-} from '@morning/rules';
+import type { Day, DayRecords, Moment, Session, Settings } from '@morning/rules';
 import { useShallow } from 'zustand/react/shallow';
 import { selectCheckIn, selectRunning, selectSettings, useRecordStore } from '../store/recordStore';
 
@@ -41,6 +33,6 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
   return useRecordStore((state) => selectSettings(state)[name]);
 }
 
-export function useIsLocked(feature: Gated): boolean {
-  return useRecordStore((state) => isLocked(feature, state.entitlement));
+export function useIsPremium(): boolean {
+  return useRecordStore(({ entitlement }) => entitlement?.premium === true);
 }

@@ -16,7 +16,7 @@ import { CheckRow } from '../common/CheckRow';
 import { Heading } from '../common/Heading';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
-import { Tappable } from '../common/Tappable';
+import { TextLink } from '../common/TextLink';
 
 interface ActivityPickerProps extends EarlierMornings {
   value: ActivityId[];
@@ -36,17 +36,7 @@ export const ActivityPicker = memo(function ActivityPicker(
     <View style={!hasShortcut && layout.stack}>
       <Heading>What did you do?</Heading>
       {hasShortcut && (
-        <Tappable
-          role="button"
-          label={shortcut}
-          onPress={() => onEdit(addLastTime)}
-          style={layout.snugRow}
-        >
-          <Icon name="repeat" size="sm" />
-          <AppText variant="smallLabel" tone="accent" style={layout.fill}>
-            {shortcut}
-          </AppText>
-        </Tappable>
+        <TextLink place="page" title={shortcut} icon="repeat" onPress={() => onEdit(addLastTime)} />
       )}
       <View role="group" aria-label="Activities" style={layout.stack}>
         {ACTIVITIES.map(({ id, label, icon }) => (

@@ -1,10 +1,9 @@
 /** The state of premium, the freezes left, and the store's actions. */
 
-import { FREEZES } from '@morning/rules';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePremium } from '../../hooks/usePremium';
-import { useIsLocked } from '../../hooks/useRecords';
+import { useIsPremium } from '../../hooks/useRecords';
 import { useFreezesLeft } from '../../hooks/useSettings';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
@@ -13,7 +12,7 @@ import { GroupBlock, SettingsGroup } from './SettingsGroup';
 export function PremiumGroup(): ReactElement {
   const navigation = useNavigation();
   const { status, isRestoring, isBusy, restore, manage } = usePremium();
-  const hasFreezes = !useIsLocked(FREEZES);
+  const hasFreezes = useIsPremium();
   const freezesLeft = useFreezesLeft();
   return (
     <SettingsGroup title="Premium">

@@ -1,12 +1,11 @@
 /** Stats: one month's figures, or a preview of them without premium. */
 
-import { STATS } from '@morning/rules';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/common/Screen';
 import { MonthStats } from '../../components/stats/MonthStats';
 import { StatsPreview } from '../../components/stats/StatsPreview';
-import { useIsLocked } from '../../hooks/useRecords';
+import { useIsPremium } from '../../hooks/useRecords';
 
 export function StatsScreen(): ReactElement {
-  return <Screen>{useIsLocked(STATS) ? <StatsPreview /> : <MonthStats />}</Screen>;
+  return <Screen>{useIsPremium() ? <MonthStats /> : <StatsPreview />}</Screen>;
 }

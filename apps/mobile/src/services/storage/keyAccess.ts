@@ -19,14 +19,14 @@ const known = new Map<string, 'whole' | 'unavailable' | { damagedText: string }>
 let hasFormat = false;
 
 /** In order, so a key comes before its spare. Throws if the format is newer, or cannot be told. */
-export async function listKeys(): Promise<string[]> {
+export async function listKeys(prefix = PREFIX): Promise<string[]> {
   const [keys, format] = await Promise.all([
     AsyncStorage.getAllKeys(),
     AsyncStorage.getItem(FORMAT_KEY),
   ]);
   if (Number(format) > FORMAT_VERSION) throw new NewerFormatError();
   hasFormat = format !== null;
-  return [...new Set([...keys, ...keysThatFailed])].filter((key) => key.startsWith(PREFIX)).sort();
+  return [...new Set([...keys, ...keysThatFailed])].filter((key) => key.startsWith(prefix)).sort();
 }
 
 /** One key a call: on Android a single unreadable value fails a whole multiGet. */
