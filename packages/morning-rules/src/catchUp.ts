@@ -43,7 +43,7 @@ function grantAwards(records: Records): Records {
 /** Safe to repeat, so the next launch finishes whatever a kill cut short. */
 export function catchUp(records: Records, moment: Moment, doubts: Doubts): Records {
   const checkIns = currentDrafts(records.checkIns, records.sessions, doubts.faults);
-  const edits = currentDrafts(records.edits, records.sessions, doubts.faults);
-  const settled = settleRunning({ ...records, checkIns, edits }, moment.now);
+  const editDrafts = currentDrafts(records.editDrafts, records.sessions, doubts.faults);
+  const settled = settleRunning({ ...records, checkIns, editDrafts }, moment.now);
   return grantAwards(raiseBestStreak(checkMissedDays(settled, moment, doubts), moment));
 }

@@ -79,7 +79,7 @@ export interface Records {
   /** Copies of the sessions whose check-in is owed, each with its draft as its log. */
   checkIns: readonly Session[];
   /** Likewise, the sessions with an unsaved edit. */
-  edits: readonly Session[];
+  editDrafts: readonly Session[];
   freezes: readonly StreakFreeze[];
   awards: readonly MilestoneAward[];
   settings: Partial<Settings>;

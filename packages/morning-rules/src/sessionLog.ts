@@ -9,7 +9,7 @@ import type { ReadFault, Session, SessionLog } from './records.types';
 export const NOTE_LIMIT = 2000;
 
 /** Gives the fields to change, from the log as it is at that moment. */
-export type LogEdit = (log: SessionLog) => Partial<SessionLog>;
+export type LogChange = (log: SessionLog) => Partial<SessionLog>;
 
 /** Each named activity once, in the catalog's order. */
 export function activitiesIn(ids: readonly ActivityId[]): Activity[] {

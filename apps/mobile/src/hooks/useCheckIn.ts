@@ -1,8 +1,8 @@
 /** What the Check-in screen shows and does. */
 
-import { streaksThrough, type LogEdit, type Session } from '@morning/rules';
+import { streaksThrough, type LogChange, type Session } from '@morning/rules';
 import { useCallback, useMemo, useState } from 'react';
-import { closeCheckIn, editCheckIn } from '../store/checkInActions';
+import { closeCheckIn, changeCheckInDraft } from '../store/checkInActions';
 import { selectCheckIn, useRecordStore } from '../store/recordStore';
 import { useDayRecords } from './useRecords';
 
@@ -10,7 +10,7 @@ interface CheckIn {
   draft: Session;
   /** The place of the session's day in its streak. */
   streakDay: number;
-  edit: (edit: LogEdit) => void;
+  changeLog: (change: LogChange) => void;
   save: () => void;
   skip: () => void;
   needsMood: boolean;
@@ -21,13 +21,13 @@ export function useCheckIn(): CheckIn | null {
   const [refusedId, setRefusedId] = useState<string>();
   const records = useDayRecords();
   const { id = '', localDate: day } = draft ?? {};
-  const edit = useCallback((change: LogEdit) => editCheckIn(id, change), [id]);
+  const changeLog = useCallback((change: LogChange) => changeCheckInDraft(id, change), [id]);
   const streakDay = useMemo(() => (day ? streaksThrough(records, day).current : 0), [records, day]);
   if (!draft) return null;
   return {
     draft,
     streakDay,
-    edit,
+    changeLog,
     save: () => (draft.mood ? closeCheckIn(id, 'save') : setRefusedId(id)),
     skip: () => closeCheckIn(id, 'skip'),
     needsMood: refusedId === id && !draft.mood,

@@ -19,18 +19,18 @@ export interface EarlierMornings {
 }
 
 /** An edit has no hints, and recalls last time only for a session that has no activities. */
-export function useEarlierMornings(saved: Session, isEdit: boolean): EarlierMornings {
+export function useEarlierMornings(saved: Session, isCheckIn: boolean): EarlierMornings {
   const sessions = useSessions();
   const today = useToday();
   const { localDate, startedAt } = saved;
-  const offersLastTime = !isEdit || saved.activities.length === 0;
+  const offersLastTime = isCheckIn || saved.activities.length === 0;
   return useMemo(() => {
     const session = { localDate, startedAt };
     const lastDone: EarlierMornings['lastDone'] = {};
-    for (const { id } of isEdit ? [] : ACTIVITIES) {
+    for (const { id } of isCheckIn ? ACTIVITIES : []) {
       const earlier = lastTimeBefore(sessions, session, id);
       if (earlier) lastDone[id] = lastDoneText(earlier.localDate, today);
     }
     return { lastTime: offersLastTime ? activitiesLastTime(sessions, session) : [], lastDone };
-  }, [sessions, localDate, startedAt, today, isEdit, offersLastTime]);
+  }, [sessions, localDate, startedAt, today, isCheckIn, offersLastTime]);
 }

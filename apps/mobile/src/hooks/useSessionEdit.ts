@@ -1,9 +1,9 @@
 /** What the edit form shows and does. */
 
-import { findSession, type LogEdit, type SessionLog } from '@morning/rules';
+import { findSession, type LogChange, type SessionLog } from '@morning/rules';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { changeEdit, discardEdit, saveEdit } from '../store/editActions';
+import { changeEditDraft, discardEditDraft, saveEditDraft } from '../store/editActions';
 import { useRecordStore } from '../store/recordStore';
 import { useLeave } from './useLeave';
 
@@ -12,7 +12,7 @@ interface SessionEdit {
   unsaved: SessionLog | undefined;
   /** The form opened on an edit that a kill cut short. */
   isRestored: boolean;
-  edit: (edit: LogEdit) => void;
+  changeLog: (change: LogChange) => void;
   save: () => void;
   cancel: () => void;
   /** Set while the user is being asked whether to leave unsaved edits behind. */
@@ -22,8 +22,8 @@ interface SessionEdit {
 /** The id of the session whose edit a kill cut short, as found at launch. */
 export function useInterruptedEdit(): string | undefined {
   const [id] = useState(() => {
-    const { edits, sessions } = useRecordStore.getState();
-    return edits.find((edit) => findSession(sessions, edit.id))?.id;
+    const { editDrafts, sessions } = useRecordStore.getState();
+    return editDrafts.find((draft) => findSession(sessions, draft.id))?.id;
   });
   return id;
 }
@@ -31,13 +31,13 @@ export function useInterruptedEdit(): string | undefined {
 export function useSessionEdit(id: string): SessionEdit {
   const navigation = useNavigation();
   const leave = useLeave();
-  const unsaved = useRecordStore(({ edits }) => findSession(edits, id));
+  const unsaved = useRecordStore(({ editDrafts }) => findSession(editDrafts, id));
   const [wasUnsaved] = useState(unsaved !== undefined);
   const [isAsking, setIsAsking] = useState(false);
 
   usePreventRemove(unsaved !== undefined, ({ data }) => {
     // Save and Discard leave before the render that lifts this guard.
-    if (findSession(useRecordStore.getState().edits, id)) setIsAsking(true);
+    if (findSession(useRecordStore.getState().editDrafts, id)) setIsAsking(true);
     else navigation.dispatch(data.action);
   });
 
@@ -51,14 +51,14 @@ export function useSessionEdit(id: string): SessionEdit {
     unsaved,
     isRestored: wasUnsaved && unsaved !== undefined,
     // iOS can report an autocorrection as the form closes, which must not start a new edit.
-    edit: useCallback(
-      (change) => navigation.isFocused() && changeEdit(id, change),
+    changeLog: useCallback(
+      (change) => navigation.isFocused() && changeEditDraft(id, change),
       [navigation, id],
     ),
-    save: leaveAfter(saveEdit),
+    save: leaveAfter(saveEditDraft),
     cancel: leave,
     question: isAsking
-      ? { discard: leaveAfter(discardEdit), stay: () => setIsAsking(false) }
+      ? { discard: leaveAfter(discardEditDraft), stay: () => setIsAsking(false) }
       : null,
   };
 }

@@ -16,7 +16,7 @@ const MAX_NAMED = 3;
 const PART_NAMES: Record<ReadFault['part'], string> = {
   sessions: 'sessions of ',
   checkIns: 'an unfinished check-in',
-  edits: 'an unsaved edit',
+  editDrafts: 'an unsaved edit',
   freezes: 'streak freezes',
   awards: 'milestones',
   settings: 'settings',

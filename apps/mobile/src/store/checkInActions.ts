@@ -6,7 +6,7 @@ import {
   withLog,
   withoutSession,
   withSession,
-  type LogEdit,
+  type LogChange,
   type MilestoneAward,
 } from '@morning/rules';
 import { now } from '../services/clock/clock';
@@ -21,9 +21,9 @@ function milestoneToast({ hours }: MilestoneAward): Toast {
 }
 
 /** It names its draft, as a text box can report a change after its check-in has closed. */
-export function editCheckIn(id: string, edit: LogEdit): void {
+export function changeCheckInDraft(id: string, change: LogChange): void {
   changeRecords(({ checkIns: [draft, ...others] }) =>
-    draft?.id === id ? { checkIns: [{ ...draft, ...edit(draft) }, ...others] } : {},
+    draft?.id === id ? { checkIns: [{ ...draft, ...change(draft) }, ...others] } : {},
   );
 }
 
@@ -35,10 +35,10 @@ export function closeCheckIn(id: string, how: 'save' | 'skip'): void {
   const sessions = withSession(state.sessions, session);
   const awards = awardsReachedBy(session, state.awards);
   changeRecords(
-    ({ checkIns, edits }) => ({
+    ({ checkIns, editDrafts }) => ({
       sessions,
       checkIns: withoutSession(checkIns, id),
-      edits: currentDrafts(edits, sessions, state.faults),
+      editDrafts: currentDrafts(editDrafts, sessions, state.faults),
     }),
     [{ kind: 'done', text: 'Morning saved' }, ...awards.map(milestoneToast)],
   );

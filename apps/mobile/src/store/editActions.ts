@@ -6,7 +6,7 @@ import {
   withLog,
   withoutSession,
   withSession,
-  type LogEdit,
+  type LogChange,
 } from '@morning/rules';
 import { now } from '../services/clock/clock';
 import { tapFeedback } from '../services/haptics/haptics';
@@ -14,33 +14,33 @@ import { changeRecords } from './persistence';
 import { useRecordStore } from './recordStore';
 import { holdUntilStored } from './toastStore';
 
-/** An edit exists only while it differs from its session. */
-export function changeEdit(id: string, change: LogEdit): void {
+/** A draft exists only while it differs from its session. */
+export function changeEditDraft(id: string, change: LogChange): void {
   // An earlier save that is stored late must not seem to speak of this edit.
   holdUntilStored([]);
-  changeRecords(({ sessions, edits }) => {
+  changeRecords(({ sessions, editDrafts }) => {
     const saved = findSession(sessions, id);
     if (!saved) return {};
-    const before = findSession(edits, id) ?? saved;
-    const edit = { ...before, ...change(before) };
-    const others = withoutSession(edits, id);
-    return { edits: isSameLog(edit, saved) ? others : [edit, ...others] };
+    const before = findSession(editDrafts, id) ?? saved;
+    const draft = { ...before, ...change(before) };
+    const others = withoutSession(editDrafts, id);
+    return { editDrafts: isSameLog(draft, saved) ? others : [draft, ...others] };
   });
 }
 
-export function saveEdit(id: string): void {
-  const edit = findSession(useRecordStore.getState().edits, id);
-  if (!edit) return;
+export function saveEditDraft(id: string): void {
+  const draft = findSession(useRecordStore.getState().editDrafts, id);
+  if (!draft) return;
   changeRecords(
-    ({ sessions, edits }) => ({
-      sessions: withSession(sessions, withLog(edit, edit, now())),
-      edits: withoutSession(edits, id),
+    ({ sessions, editDrafts }) => ({
+      sessions: withSession(sessions, withLog(draft, draft, now())),
+      editDrafts: withoutSession(editDrafts, id),
     }),
     [{ kind: 'done', text: 'Changes saved' }],
   );
   tapFeedback();
 }
 
-export function discardEdit(id: string): void {
-  changeRecords(({ edits }) => ({ edits: withoutSession(edits, id) }));
+export function discardEditDraft(id: string): void {
+  changeRecords(({ editDrafts }) => ({ editDrafts: withoutSession(editDrafts, id) }));
 }

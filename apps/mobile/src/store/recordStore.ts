@@ -24,7 +24,7 @@ export interface RecordState extends Records {
 export const NO_RECORDS: Records = {
   sessions: [],
   checkIns: [],
-  edits: [],
+  editDrafts: [],
   freezes: [],
   awards: [],
   settings: {},

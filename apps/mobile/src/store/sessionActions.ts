@@ -36,9 +36,9 @@ export function endSessionEarly(): void {
 
 export function deleteSession(id: string): void {
   changeRecords(
-    ({ sessions, edits }) => ({
+    ({ sessions, editDrafts }) => ({
       sessions: withoutSession(sessions, id),
-      edits: withoutSession(edits, id),
+      editDrafts: withoutSession(editDrafts, id),
     }),
     [{ kind: 'done', text: 'Session deleted' }],
   );

@@ -34,7 +34,7 @@ export function recordsOf(
   return {
     sessions: [...sessions].sort(byNewest),
     checkIns: [],
-    edits: [],
+    editDrafts: [],
     freezes: [],
     awards: [],
     settings: { lastStreakCheckDate },

@@ -5,7 +5,7 @@ import {
   inCatalogOrder,
   toggleActivity,
   type ActivityId,
-  type LogEdit,
+  type LogChange,
 } from '@morning/rules';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -20,23 +20,28 @@ import { TextLink } from '../common/TextLink';
 
 interface ActivityPickerProps extends EarlierMornings {
   value: ActivityId[];
-  onEdit: (edit: LogEdit) => void;
+  onChange: (change: LogChange) => void;
 }
 
 export const ActivityPicker = memo(function ActivityPicker(
   props: ActivityPickerProps,
 ): ReactElement {
-  const { value, lastTime, lastDone, onEdit } = props;
+  const { value, lastTime, lastDone, onChange } = props;
   const hasShortcut = lastTime.length > 0;
   const shortcut = `Same as last time: ${activitiesText(lastTime)}`;
-  const addLastTime: LogEdit = (log) => ({
+  const addLastTime: LogChange = (log) => ({
     activities: inCatalogOrder([...log.activities, ...lastTime]),
   });
   return (
     <View style={!hasShortcut && layout.stack}>
       <Heading>What did you do?</Heading>
       {hasShortcut && (
-        <TextLink place="page" title={shortcut} icon="repeat" onPress={() => onEdit(addLastTime)} />
+        <TextLink
+          place="page"
+          title={shortcut}
+          icon="repeat"
+          onPress={() => onChange(addLastTime)}
+        />
       )}
       <View role="group" aria-label="Activities" style={layout.stack}>
         {ACTIVITIES.map(({ id, label, icon }) => (
@@ -47,7 +52,7 @@ export const ActivityPicker = memo(function ActivityPicker(
             accessibilityHint={lastDone[id] && `Last done ${lastDone[id]}`}
             tone={id}
             isChecked={value.includes(id)}
-            onPress={() => onEdit((log) => ({ activities: toggleActivity(log.activities, id) }))}
+            onPress={() => onChange((log) => ({ activities: toggleActivity(log.activities, id) }))}
           >
             <Icon name={icon} size="lg" tone={id} />
             <View style={[layout.fill, layout.spread]}>

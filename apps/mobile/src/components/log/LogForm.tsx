@@ -1,6 +1,6 @@
 /** The form for mood, activities and note, shared by Check-in and the edit of a session. */
 
-import type { LogEdit, Session, SessionLog } from '@morning/rules';
+import type { LogChange, Session, SessionLog } from '@morning/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET, spacing } from '../../constants/theme';
@@ -20,19 +20,19 @@ interface LogFormProps {
   title: ReactNode;
   session: Session;
   log: SessionLog;
-  onEdit: (edit: LogEdit) => void;
-  isEdit?: boolean;
+  onChange: (change: LogChange) => void;
+  isCheckIn?: boolean;
 }
 
 export function LogForm({
   title,
   session,
   log,
-  onEdit,
-  isEdit = false,
+  onChange,
+  isCheckIn = false,
 }: LogFormProps): ReactElement {
-  const earlier = useEarlierMornings(session, isEdit);
-  const isPast = session.localDate < useToday() || isEdit;
+  const earlier = useEarlierMornings(session, isCheckIn);
+  const isPast = session.localDate < useToday() || !isCheckIn;
   const { pageProps, onNoteLayout, room, isBelowScreen } = useNoteInView();
   return (
     <>
@@ -42,20 +42,20 @@ export function LogForm({
           <Heading style={layout.shrink}>
             {isPast ? 'How did you feel?' : 'How do you feel?'}
           </Heading>
-          {isEdit && log.mood && (
+          {!isCheckIn && log.mood && (
             <Button
               title="Clear mood"
               variant="quiet"
               style={styles.clear}
-              onPress={() => onEdit(() => ({ mood: null }))}
+              onPress={() => onChange(() => ({ mood: null }))}
             />
           )}
         </View>
-        <MoodPicker value={log.mood} onEdit={onEdit} />
-        <ActivityPicker {...earlier} value={log.activities} onEdit={onEdit} />
+        <MoodPicker value={log.mood} onChange={onChange} />
+        <ActivityPicker {...earlier} value={log.activities} onChange={onChange} />
         <NoteField
           value={log.note}
-          onChangeText={(note) => onEdit(() => ({ note }))}
+          onChangeText={(note) => onChange(() => ({ note }))}
           room={room}
           onLayout={onNoteLayout}
         />

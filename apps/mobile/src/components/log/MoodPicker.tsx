@@ -1,6 +1,6 @@
 /** The three moods, side by side. */
 
-import { MOODS, type LogEdit, type Mood, type MoodId } from '@morning/rules';
+import { MOODS, type LogChange, type Mood, type MoodId } from '@morning/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -11,7 +11,7 @@ import { Tappable } from '../common/Tappable';
 
 interface MoodPickerProps {
   value: MoodId | null;
-  onEdit: (edit: LogEdit) => void;
+  onChange: (change: LogChange) => void;
 }
 
 interface MoodTileProps {
@@ -42,7 +42,7 @@ function MoodTile({ mood, isChosen, onPress }: MoodTileProps): ReactElement {
 
 export const MoodPicker = memo(function MoodPicker({
   value,
-  onEdit,
+  onChange,
 }: MoodPickerProps): ReactElement {
   return (
     <View role="radiogroup" aria-label="Mood" style={styles.group}>
@@ -51,7 +51,7 @@ export const MoodPicker = memo(function MoodPicker({
           key={mood.id}
           mood={mood}
           isChosen={mood.id === value}
-          onPress={() => onEdit(() => ({ mood: mood.id }))}
+          onPress={() => onChange(() => ({ mood: mood.id }))}
         />
       ))}
     </View>

@@ -17,7 +17,7 @@ export function CheckInScreen(): ReactElement | null {
   const checkIn = useCheckIn();
   const today = useToday();
   if (!checkIn) return null;
-  const { draft, streakDay, edit, save, skip, needsMood } = checkIn;
+  const { draft, streakDay, changeLog, save, skip, needsMood } = checkIn;
   const title = (
     <PageTitle
       emblem={<Icon name="white-balance-sunny" size="xl" />}
@@ -40,7 +40,7 @@ export function CheckInScreen(): ReactElement | null {
   );
   return (
     <Screen key={draft.id} footer={footer}>
-      <LogForm title={title} session={draft} log={draft} onEdit={edit} />
+      <LogForm title={title} session={draft} log={draft} onChange={changeLog} isCheckIn />
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ function JournalPage({ session, activity }: JournalPageProps): ReactElement {
   const leafing = useLeafing(session, activity);
   const { openForm } = useOpenSession();
   const [isAsking, setIsAsking] = useState(false);
-  const edit = (): void => openForm(session);
+  const openItsForm = (): void => openForm(session);
   return (
     <Screen footer={<LeafBar {...leafing} day={session.localDate} activity={activity} />}>
       <TopBar>
@@ -42,7 +42,7 @@ function JournalPage({ session, activity }: JournalPageProps): ReactElement {
             tone="muted"
             onPress={() => setIsAsking(true)}
           />
-          <Button title="Edit" icon="pencil-outline" variant="text" onPress={edit} />
+          <Button title="Edit" icon="pencil-outline" variant="text" onPress={openItsForm} />
         </View>
       </TopBar>
       {/* Each session gets a new page, which starts at its top. */}
@@ -51,7 +51,7 @@ function JournalPage({ session, activity }: JournalPageProps): ReactElement {
           <SessionTitle session={session} />
           <SameDayLinks {...leafing} />
         </View>
-        <LogCard log={session} onAdd={edit} />
+        <LogCard log={session} onAdd={openItsForm} />
         {session.note.trim() !== '' && (
           <Card>
             <AppText selectable style={styles.note}>

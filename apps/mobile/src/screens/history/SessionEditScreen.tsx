@@ -17,7 +17,9 @@ export function SessionEditScreen({
   route,
 }: StackScreenProps<StackRoutes, 'SessionEdit'>): ReactElement {
   const session = useStoredSession(route.params.id);
-  const { unsaved, isRestored, edit, save, cancel, question } = useSessionEdit(route.params.id);
+  const { unsaved, isRestored, changeLog, save, cancel, question } = useSessionEdit(
+    route.params.id,
+  );
   const footer = (
     <ActionBar main={{ title: 'Save', onPress: save }} other={{ title: 'Cancel', onPress: cancel }}>
       {isRestored && <Notice message="You have unsaved changes from last time." />}
@@ -31,8 +33,7 @@ export function SessionEditScreen({
           title={<SessionTitle session={session} />}
           session={session}
           log={unsaved ?? session}
-          onEdit={edit}
-          isEdit
+          onChange={changeLog}
         />
       )}
       {question && (

@@ -11,7 +11,10 @@ export const PURCHASE_MODE_KEY = `${PREFIX}purchaseMode`;
 /** Present from the start of Delete all data to its end. */
 export const DELETING_KEY = `${PREFIX}deleting`;
 
-const STORED_NAMES: Partial<Record<keyof Records, string>> = { checkIns: 'checkIn', edits: 'edit' };
+const STORED_NAMES: Partial<Record<keyof Records, string>> = {
+  checkIns: 'checkIn',
+  editDrafts: 'edit',
+};
 
 /** Sessions have a key for each month. */
 export function keyOf(part: keyof Records, month?: string): string {

@@ -74,7 +74,7 @@ export function adoptAsRecords(texts: StoredTexts): Records & { faults: ReadFaul
   return {
     sessions: ([] as Session[]).concat(...months.map(sessionsOf)),
     checkIns: draftsOf('checkIns'),
-    edits: draftsOf('edits'),
+    editDrafts: draftsOf('editDrafts'),
     freezes: join(freezes, 'coveredDate'),
     awards: join(awards, 'hours'),
     settings: settings.reduce((joined, each) => ({ ...joined, ...each, bestStreak }), {}),

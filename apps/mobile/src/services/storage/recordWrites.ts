@@ -17,7 +17,7 @@ const ORDER = [
   'awards',
   'settings',
   'entitlement',
-  'edits',
+  'editDrafts',
 ] as const;
 
 function changedMonths(before: readonly Session[], after: readonly Session[]): Month[] {

@@ -7,7 +7,7 @@ type Fact = string | undefined;
 
 export const logFact = ({ mood, activities, note }: SessionLog) => `${mood}|${activities}|${note}`;
 
-function factsOf({ sessions, checkIns, edits, freezes, awards }: Records) {
+function factsOf({ sessions, checkIns, editDrafts, freezes, awards }: Records) {
   const facts = new Map<string, string>();
   for (const session of sessions) {
     const { id, startedAt, localDate, plannedMinutes, status, endedAt } = session;
@@ -16,7 +16,7 @@ function factsOf({ sessions, checkIns, edits, freezes, awards }: Records) {
     if (status !== 'running') facts.set(`end ${id}`, `${status} ${endedAt}`);
   }
   for (const draft of checkIns) facts.set(`draft ${draft.id}`, logFact(draft));
-  for (const edit of edits) facts.set(`edit ${edit.id}`, logFact(edit));
+  for (const edit of editDrafts) facts.set(`edit ${edit.id}`, logFact(edit));
   for (const freeze of freezes) facts.set(`freeze ${freeze.coveredDate}`, freeze.id);
   for (const award of awards) facts.set(`award ${award.hours}`, award.reachedAt);
   return facts;

@@ -150,7 +150,7 @@ export class Year {
     for (let first = owed(); first; first = owed()) {
       const typed = this.anyLog();
       ledger.allow(`draft ${first.id}`, logFact(typed));
-      await this.act(() => phone.app.editCheckIn(first.id, () => typed));
+      await this.act(() => phone.app.changeCheckInDraft(first.id, () => typed));
 
       const draft = owed();
       if (!draft) return;
@@ -175,13 +175,14 @@ export class Year {
   private async edit({ id }: Session) {
     const log = this.anyLog();
     this.ledger.allow(`edit ${id}`, logFact(log));
-    await this.act(() => this.phone.app.changeEdit(id, () => log));
+    await this.act(() => this.phone.app.changeEditDraft(id, () => log));
     this.tally.edits += 1;
-    const unsaved = this.phone.state.edits.find((edit) => edit.id === id);
+    const unsaved = this.phone.state.editDrafts.find((edit) => edit.id === id);
     if (unsaved) this.ledger.allow(`log ${id}`, logFact(unsaved));
     this.ledger.allow(`edit ${id}`, undefined);
     // If a kill has brought a check-in back, its screen stands in the form's way.
-    if (this.phone.state.checkIns.length === 0) await this.act(() => this.phone.app.saveEdit(id));
+    if (this.phone.state.checkIns.length === 0)
+      await this.act(() => this.phone.app.saveEditDraft(id));
   }
 
   private remove(session: Session) {
