@@ -14,7 +14,7 @@ import { milestoneFeedback, tapFeedback } from '../services/haptics/haptics';
 import { countText } from '../text/wording';
 import { changeRecords } from './persistence';
 import { selectCheckIn, useRecordStore } from './recordStore';
-import type { Toast } from './toastStore';
+import { holdUntilStored, type Toast } from './toastStore';
 
 function milestoneToast({ hours }: MilestoneAward): Toast {
   return { kind: 'milestone', text: `Milestone reached: ${countText(hours, 'hour')}` };
@@ -34,14 +34,12 @@ export function closeCheckIn(id: string, how: 'save' | 'skip'): void {
   const session = withLog(draft, { ...draft, mood: how === 'save' ? draft.mood : null }, now());
   const sessions = withSession(state.sessions, session);
   const awards = awardsReachedBy(session, state.awards);
-  changeRecords(
-    ({ checkIns, editDrafts }) => ({
-      sessions,
-      checkIns: withoutSession(checkIns, id),
-      editDrafts: currentDrafts(editDrafts, sessions, state.faults),
-    }),
-    [{ kind: 'done', text: 'Morning saved' }, ...awards.map(milestoneToast)],
-  );
+  holdUntilStored({ kind: 'done', text: 'Morning saved' }, ...awards.map(milestoneToast));
+  changeRecords(({ checkIns, editDrafts }) => ({
+    sessions,
+    checkIns: withoutSession(checkIns, id),
+    editDrafts: currentDrafts(editDrafts, sessions, state.faults),
+  }));
   if (awards.length > 0) milestoneFeedback();
   else tapFeedback();
 }

@@ -17,7 +17,7 @@ import { holdUntilStored } from './toastStore';
 /** A draft exists only while it differs from its session. */
 export function changeEditDraft(id: string, change: LogChange): void {
   // An earlier save that is stored late must not seem to speak of this edit.
-  holdUntilStored([]);
+  holdUntilStored();
   changeRecords(({ sessions, editDrafts }) => {
     const saved = findSession(sessions, id);
     if (!saved) return {};
@@ -31,13 +31,11 @@ export function changeEditDraft(id: string, change: LogChange): void {
 export function saveEditDraft(id: string): void {
   const draft = findSession(useRecordStore.getState().editDrafts, id);
   if (!draft) return;
-  changeRecords(
-    ({ sessions, editDrafts }) => ({
-      sessions: withSession(sessions, withLog(draft, draft, now())),
-      editDrafts: withoutSession(editDrafts, id),
-    }),
-    [{ kind: 'done', text: 'Changes saved' }],
-  );
+  holdUntilStored({ kind: 'done', text: 'Changes saved' });
+  changeRecords(({ sessions, editDrafts }) => ({
+    sessions: withSession(sessions, withLog(draft, draft, now())),
+    editDrafts: withoutSession(editDrafts, id),
+  }));
   tapFeedback();
 }
 

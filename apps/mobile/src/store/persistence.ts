@@ -8,7 +8,7 @@ import { adoptAsRecords, readTexts } from '../services/storage/readRecords';
 import { writeOf, writesSince } from '../services/storage/recordWrites';
 import { WriteQueue, type Write } from '../services/storage/writeQueue';
 import { NO_RECORDS, useRecordStore, type RecordState } from './recordStore';
-import { holdUntilStored, showToasts, takeWaitingToasts, type Toast } from './toastStore';
+import { holdUntilStored, showToasts, takeWaitingToasts } from './toastStore';
 
 const { getState, setState } = useRecordStore;
 
@@ -43,15 +43,10 @@ const erasure: Write = {
   },
 };
 
-/** Any toasts show once the change is stored, in place of an earlier change's. */
-export function changeRecords(
-  change: (records: Records) => Partial<RecordState>,
-  toasts?: Toast[],
-): void {
+export function changeRecords(change: (records: Records) => Partial<RecordState>): void {
   const before = getState();
   if (before.phase === 'newerFormat') return;
   setState(change);
-  if (toasts) holdUntilStored(toasts);
   queue.add(writesSince(before, getState).map(onceSpared));
 }
 
@@ -63,7 +58,7 @@ export function eraseRecords(): void {
   setState(({ entitlement }) => ({ ...NO_RECORDS, entitlement, faults: [] }));
   // A milestone that was still to be told has gone with the rest.
   takeWaitingToasts();
-  holdUntilStored([{ kind: 'done', text: 'All data deleted' }]);
+  holdUntilStored({ kind: 'done', text: 'All data deleted' });
   queue.add([erasure]);
 }
 

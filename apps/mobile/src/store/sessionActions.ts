@@ -13,6 +13,7 @@ import { tapFeedback } from '../services/haptics/haptics';
 import { catchUpWithClock } from './clockActions';
 import { changeRecords } from './persistence';
 import { selectRunning, selectSettings, useRecordStore } from './recordStore';
+import { holdUntilStored } from './toastStore';
 
 export function startSession(plannedMinutes: SessionLength): void {
   const state = useRecordStore.getState();
@@ -35,11 +36,9 @@ export function endSessionEarly(): void {
 }
 
 export function deleteSession(id: string): void {
-  changeRecords(
-    ({ sessions, editDrafts }) => ({
-      sessions: withoutSession(sessions, id),
-      editDrafts: withoutSession(editDrafts, id),
-    }),
-    [{ kind: 'done', text: 'Session deleted' }],
-  );
+  holdUntilStored({ kind: 'done', text: 'Session deleted' });
+  changeRecords(({ sessions, editDrafts }) => ({
+    sessions: withoutSession(sessions, id),
+    editDrafts: withoutSession(editDrafts, id),
+  }));
 }

@@ -27,8 +27,8 @@ export function showToasts(...toasts: Toast[]): void {
   timer = setTimeout(clearToasts, LONGEST_MS);
 }
 
-/** These replace the word of an earlier change that is still waiting. A milestone stays owed. */
-export function holdUntilStored(toasts: Toast[]): void {
+/** Call before a change. They replace an earlier change's word, but a milestone stays owed. */
+export function holdUntilStored(...toasts: Toast[]): void {
   waiting = [...toasts, ...waiting.filter(({ kind }) => kind === 'milestone')];
 }
 

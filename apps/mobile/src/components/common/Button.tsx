@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
 import { Tappable } from './Tappable';
 
 const TONES = {
@@ -20,7 +20,6 @@ export interface ButtonProps {
   title: string;
   onPress: () => void;
   variant?: keyof typeof TONES;
-  icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -29,7 +28,6 @@ export interface ButtonProps {
 export function Button({
   title,
   variant = 'primary',
-  icon,
   busy = false,
   style,
   ...rest
@@ -50,12 +48,11 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator color={theme[TONES[variant]]} aria-hidden />}
-      {icon && <Icon name={icon} size="sm" tone={TONES[variant]} />}
       <AppText
         variant={isPrimary ? 'action' : 'label'}
         tone={TONES[variant]}
         centered
-        style={styles.title}
+        style={layout.shrink}
       >
         {title}
       </AppText>
@@ -75,5 +72,4 @@ const styles = StyleSheet.create({
   },
   primary: { minHeight: 56 },
   outlined: { borderWidth: 1 },
-  title: { flexShrink: 1 },
 });

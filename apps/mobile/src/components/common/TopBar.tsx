@@ -21,5 +21,5 @@ export function TopBar({ children }: TopBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingLeft: spacing.xs, paddingTop: spacing.sm },
+  bar: { paddingLeft: spacing.xs, paddingRight: spacing.lg, paddingTop: spacing.sm },
 });

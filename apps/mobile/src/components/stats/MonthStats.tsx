@@ -1,9 +1,9 @@
 /** All of Stats for the chosen month. */
 
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ActivityId } from '@morning/rules';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
-import { useChosenActivity } from '../../hooks/useChosenActivity';
 import { useStats } from '../../hooks/useStats';
 import { dateText } from '../../text/dates';
 import { ActivityFilter } from '../common/ActivityFilter';
@@ -19,12 +19,22 @@ import { MonthTotals } from './MonthTotals';
 
 export function MonthStats(): ReactElement {
   const { figures, hasEarlierMonth, hasLaterMonth, step } = useStats();
-  const { activity, choose, reveal, page, onLayoutAboveCard } = useChosenActivity();
+  const [chosen, setChosen] = useState<{ activity: ActivityId | null; isByRow?: true }>();
+  const activity = chosen?.activity ?? null;
+  const page = useRef<ScrollView>(null);
+  const cardTop = useRef(0);
+  // Only once the card is there, or the page might be too short to scroll that far.
+  useEffect(() => {
+    if (chosen?.isByRow) page.current?.scrollTo({ y: cardTop.current, animated: false });
+  }, [chosen]);
   const title = dateText(figures.month, 'monthAndYear');
   useChangeAnnouncement(title);
   return (
     <Page ref={page}>
-      <View onLayout={onLayoutAboveCard} style={layout.stack}>
+      <View
+        onLayout={({ nativeEvent }) => (cardTop.current = nativeEvent.layout.height)}
+        style={layout.stack}
+      >
         <View style={layout.tightRow}>
           <IconButton
             icon="chevron-left"
@@ -42,12 +52,12 @@ export function MonthStats(): ReactElement {
             onPress={() => step(1)}
           />
         </View>
-        <ActivityFilter value={activity} onChange={choose} />
+        <ActivityFilter value={activity} onChange={(id) => setChosen({ activity: id })} />
         <Heatmap {...figures} activity={activity} />
       </View>
       {activity && <ActivityStoryCard activity={activity} figures={figures} />}
       <MonthTotals {...figures} />
-      <MonthTallies {...figures} onPick={reveal} />
+      <MonthTallies {...figures} onPick={(id) => setChosen({ activity: id, isByRow: true })} />
       <InsightList figures={figures} />
     </Page>
   );

@@ -5,12 +5,12 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
 import { layout } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
 import { Screen } from '../../components/common/Screen';
+import { TextLink } from '../../components/common/TextLink';
 import { TopBar } from '../../components/common/TopBar';
 import { DeleteSessionDialog } from '../../components/history/DeleteSessionDialog';
 import { LeafBar } from '../../components/history/LeafBar';
@@ -35,14 +35,14 @@ function JournalPage({ session, activity }: JournalPageProps): ReactElement {
   return (
     <Screen footer={<LeafBar {...leafing} day={session.localDate} activity={activity} />}>
       <TopBar>
-        <View style={layout.tightRow}>
+        <View style={layout.row}>
           <IconButton
             icon="trash-can-outline"
             label="Delete"
             tone="muted"
             onPress={() => setIsAsking(true)}
           />
-          <Button title="Edit" icon="pencil-outline" variant="text" onPress={openItsForm} />
+          <TextLink title="Edit" icon="pencil-outline" onPress={openItsForm} />
         </View>
       </TopBar>
       {/* Each session gets a new page, which starts at its top. */}

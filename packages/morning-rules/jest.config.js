@@ -1,0 +1,6 @@
+// The package's own tests alone, for mutation testing.
+module.exports = {
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/tests/*.test.ts'],
+  transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+};
