@@ -147,5 +147,5 @@ test("the Paywall names an activity's moods among the benefits", async () => {
   await open();
   await goTo('Stats');
   await tap('Unlock');
-  expectText('The moods that go with each activity');
+  expectText('Moods that go with each activity');
 });

@@ -7,8 +7,8 @@ import { IconLine } from '../common/IconLine';
 const BENEFITS = [
   { icon: 'weather-night', text: 'Three dark themes' },
   { icon: 'music-note-outline', text: 'All ambient sounds' },
-  { icon: 'chart-box-outline', text: 'A monthly heatmap, totals and insights' },
-  { icon: 'emoticon-happy-outline', text: 'The moods that go with each activity' },
+  { icon: 'chart-box-outline', text: 'A monthly heatmap and insights' },
+  { icon: 'emoticon-happy-outline', text: 'Moods that go with each activity' },
   { icon: 'snowflake', text: 'Two streak freezes each month' },
 ] as const;
 

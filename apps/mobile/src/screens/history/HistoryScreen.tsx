@@ -23,7 +23,7 @@ function OpenHistory(props: HistoryProps): ReactElement {
     <Screen>
       <View style={styles.header}>
         <View style={[layout.spread, styles.titleRow]}>
-          <Title style={styles.title}>History</Title>
+          <Title>History</Title>
           {monthInView !== months[0]?.month && (
             <TextLink title="Newest" icon="arrow-collapse-up" onPress={() => goTo()} />
           )}
@@ -66,6 +66,5 @@ export function HistoryScreen(props: HistoryProps): ReactElement | null {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   titleRow: { minHeight: MIN_TARGET, marginVertical: spacing.xs, columnGap: spacing.sm },
-  title: { flexGrow: 1 },
   later: { justifyContent: 'center' },
 });
