@@ -9,6 +9,7 @@ import {
   expectNoText,
   expectText,
   goTo,
+  iconsIn,
   namesOf,
   open,
   press,
@@ -78,12 +79,12 @@ test('Go to month lists the months under the filter, offers the later ones, and 
   expect(control('radio', 'Walked')).toBeChecked();
 });
 
-test("a row shows its mood's icon, and marks an early end", async () => {
-  await open({ sessions: [sessionOn(TODAY, { status: 'abandoned', mood: 'calm' })] });
+test('a row shows its date, its activities and its mood, and marks an early end', async () => {
+  const log = { mood: 'calm', activities: ['stretched', 'walked'] };
+  await open({ sessions: [sessionOn(TODAY, { status: 'abandoned', ...log })] });
   await goTo('History');
-  for (const name of ['circle-half-full', 'water-outline']) {
-    expect(rows()[0].findAllByProps({ name })).not.toEqual([]);
-  }
+  expectText('Wed 6 Jan');
+  expect(iconsIn(rows()[0])).toEqual(['yoga', 'walk', 'circle-half-full', 'water-outline']);
 });
 
 describe('with a session a month from September 2025, and walks in October and March', () => {

@@ -3,9 +3,13 @@ import { runEnding, sessionOn } from '../../../../testing/histories';
 import { deleteRow, expectText, goTo, open } from '../support/phone';
 import { setZone } from '../support/zoneDouble';
 
-test('the total is in hours, as in Stats, and only the next milestone says how far it is', async () => {
+test('the total is the hours completed, and only the next milestone says how far it is', async () => {
   await open({
-    sessions: [...runEnding('2027-01-04', 4), sessionOn('2027-01-05', { plannedMinutes: 45 })],
+    sessions: [
+      ...runEnding('2027-01-04', 4),
+      sessionOn('2027-01-05', { plannedMinutes: 45 }),
+      sessionOn('2027-01-06', { status: 'abandoned' }),
+    ],
   });
   await goTo('Milestones');
   expectText('4¾ hours completed');
@@ -22,4 +26,12 @@ test("a tile has its session's date in any zone, and outlives the session", asyn
   await deleteRow();
   await goTo('Milestones');
   expectText(/^Reached/);
+});
+
+test('all eight milestones have a tile', async () => {
+  await open();
+  await goTo('Milestones');
+  expectText('0 hours completed');
+  const titles = screen.getAllByText(/^\d+ hours?$/).map(({ props }) => parseInt(props.children));
+  expect(titles).toEqual([1, 5, 10, 25, 50, 100, 250, 500]);
 });

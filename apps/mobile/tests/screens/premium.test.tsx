@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DAY, MINUTE, runEnding, TODAY } from '../../../../testing/histories';
+import { DAY, MINUTE, runEnding, storageEntries, TODAY } from '../../../../testing/histories';
 import { contact, touch } from '../support/finger';
 import {
   after,
@@ -212,5 +212,16 @@ test('a lifetime holder is offered nothing to buy', async () => {
   await tap('Plan: Lifetime');
   expect(screen.queryByRole('button', { name: 'Buy' })).toBeNull();
   await tap('Done');
+  expect(control('button', 'Plan: Lifetime')).toBeOnTheScreen();
+});
+
+test('Restore unlocks a purchase that the app had no word of', async () => {
+  await open();
+  await goTo('Settings');
+  phone.disk.values.set(
+    'morning:purchases',
+    storageEntries({ premium: true })['morning:purchases'],
+  );
+  await tap('Restore purchases');
   expect(control('button', 'Plan: Lifetime')).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { Platform } from 'react-native';
 import { DAY, MINUTE, runEnding } from '../../../../testing/histories';
+import { PALETTES } from '../../src/constants/theme';
 import {
   control,
   expectStreaks,
@@ -54,6 +56,36 @@ test('a call stops the sound and not the timer, and only a tap resumes it', asyn
   expect(phone.speaker.audible).toEqual(['rain']);
 });
 
+test('the toggle names the sound, silences it and brings it back', async () => {
+  await open();
+  await start();
+  expectText('Rain');
+  await tap('Mute Rain');
+  expectText('Rain · muted');
+  expect(phone.speaker.audible).toEqual([]);
+  await tap('Unmute Rain');
+  expect(phone.speaker.audible).toEqual(['rain']);
+});
+
+test("the ring runs down with the time, on the chosen theme's gradient", async () => {
+  await open({ settings: { themeId: 'sage-mist' } });
+  await start();
+  expect(screen.UNSAFE_getByType(LinearGradient).props.colors).toEqual(
+    PALETTES['sage-mist'].gradient,
+  );
+  await relaunch(15 * MINUTE - 100);
+  expect(screen.UNSAFE_getByProps({ strokeCap: 'round' }).props.progress).toBeCloseTo(0.75);
+});
+
+test('by default the sound plays on while locked, whatever the silent switch says', async () => {
+  await open();
+  await start();
+  expect(phone.speaker.mode).toMatchObject({
+    staysActiveInBackground: true,
+    playsInSilentModeIOS: true,
+  });
+});
+
 test('mute survives a kill and spares the chime', async () => {
   await open();
   await start();
@@ -105,7 +137,7 @@ test('a session dated after today is listed, and counts when its day comes', asy
   expectStreaks(2, 2);
 });
 
-test('End early says how much is left, and fills the button that keeps going', async () => {
+test('End early says how much is left, and its filled button changes nothing', async () => {
   await open();
   await start();
   skip(17 * MINUTE + 50_000);
@@ -116,6 +148,8 @@ test('End early says how much is left, and fills the button that keeps going', a
   skip(41 * MINUTE);
   await wait(1000);
   expectText(/^1 minute is left/);
+  await tap('Keep going');
+  expectText('01:09');
 });
 
 test('End early confirmed after zero completes the session', async () => {
@@ -144,5 +178,8 @@ test('only an iPhone offers to follow the silent switch, in a mode that iOS acce
   await goTo('Home');
   await runToZero();
   expect(phone.speaker.audible).toEqual(['chime']);
-  expect(phone.speaker.mode.staysActiveInBackground).toBe(!isIphone);
+  expect(phone.speaker.mode).toMatchObject({
+    staysActiveInBackground: !isIphone,
+    playsInSilentModeIOS: !isIphone,
+  });
 });

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { Rect } from 'react-native-svg';
 import { runEnding, sessionOn, TODAY } from '../../../../testing/histories';
+import { PALETTES } from '../../src/constants/theme';
 import {
   choose,
   control,
@@ -7,6 +10,7 @@ import {
   expectNoText,
   expectText,
   goTo,
+  iconsIn,
   namesOf,
   open,
   tap,
@@ -120,7 +124,7 @@ test('a frozen day keeps its mark when an early end lights it', async () => {
   await goTo('Stats');
   await choose('Walked');
   const day = control('button', 'Tuesday, 5 January: frozen, Walked');
-  expect(day.findAllByProps({ name: 'snowflake' })).not.toEqual([]);
+  expect(iconsIn(day)).toEqual(['snowflake']);
 });
 
 test("an activity's row chooses it", async () => {
@@ -148,4 +152,52 @@ test("the Paywall names an activity's moods among the benefits", async () => {
   await goTo('Stats');
   await tap('Unlock');
   expectText('Moods that go with each activity');
+});
+
+test('each day of the month has a cell under its weekday, from Monday', async () => {
+  await open({ premium: true });
+  await goTo('Stats');
+  const cells = screen
+    .getAllByTestId('heatmap-day')
+    .map(({ props }) => StyleSheet.flatten(props.style));
+  expect(cells).toHaveLength(31);
+  // January 2027 begins on a Friday.
+  const places = cells.map(({ left, top, width, height }) => [
+    Math.round(parseFloat(left) / parseFloat(width)),
+    top / height,
+  ]);
+  expect([places[0], places[2], places[3], places[30]]).toEqual([
+    [4, 0],
+    [6, 0],
+    [0, 1],
+    [6, 4],
+  ]);
+});
+
+test('a complete, a partial and an empty day each have a shade of their own', async () => {
+  const sessions = [sessionOn('2027-01-01'), sessionOn('2027-01-02', { status: 'abandoned' })];
+  await open({ sessions, premium: true });
+  await goTo('Stats');
+  const cells = screen.UNSAFE_getAllByType(Rect).filter(({ props }) => /%/.test(props.x));
+  const { accent, tint } = PALETTES['lavender-dawn'];
+  expect(cells.slice(0, 3).map(({ props }) => props.fill)).toEqual([accent, tint, 'none']);
+});
+
+test("a month's moods and insights show, and the insights only with enough to go on", async () => {
+  const sessions = [
+    ...runEnding('2026-12-06', 6, { mood: 'calm', activities: ['read', 'walked'] }),
+    sessionOn('2026-12-07'),
+    sessionOn('2026-12-08', { mood: 'focused' }),
+    ...runEnding(TODAY, 4, { mood: 'calm', activities: ['read'] }),
+  ];
+  await open({ sessions, premium: true });
+  await goTo('Stats');
+  expectNoText(/Insights|Most common|Best day|Top activity/);
+  await tap('Previous month');
+  for (const label of ['Calm: 6 of 7', 'Focused: 1 of 7', 'Energized: 0 of 7']) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+  expectText('Most common mood: Calm, with 6 sessions.');
+  expectText('Best day of week: Tuesday, with 2 mornings.');
+  expectText('Top activity: Read and Walked, with 6 sessions each.');
 });

@@ -93,7 +93,9 @@ test('the bars, the window and the keyboard follow the theme', async () => {
 test('the Stats preview asks for a real blur', async () => {
   await open();
   await goTo('Stats');
-  expect(screen.UNSAFE_getByType(BlurView).props.experimentalBlurMethod).toBe('dimezisBlurView');
+  const { props } = screen.UNSAFE_getByType(BlurView);
+  expect(props.intensity).toBeGreaterThan(20);
+  expect(props.experimentalBlurMethod).toBe('dimezisBlurView');
 });
 
 test('icons are hidden by the props that a native Text obeys', async () => {

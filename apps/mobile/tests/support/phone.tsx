@@ -1,5 +1,6 @@
 /** A phone with the app on it: launches, kills, time, and the user's taps. */
 
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { MINUTE, storageEntries, TODAY, type Seed } from '../../../../testing/histories';
@@ -94,8 +95,10 @@ export async function flip(name: string | RegExp) {
   await wait();
 }
 
+/** As a native text box does, it stops at `maxLength`. */
 export async function type(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  const box = screen.getByLabelText(label);
+  fireEvent.changeText(box, text.slice(0, box.props.maxLength));
   await wait();
 }
 
@@ -158,4 +161,9 @@ export function killAtWrite(number: number) {
 
 export function fillDisk() {
   phone.disk.capacity = Buffer.byteLength([...phone.disk.values.values()].join(''));
+}
+
+/** The names of the icons drawn inside an element. */
+export function iconsIn(element): string[] {
+  return element.findAllByType(MaterialCommunityIcons).map(({ props }) => props.name);
 }

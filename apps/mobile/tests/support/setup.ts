@@ -6,11 +6,18 @@ import { setZone } from './zoneDouble';
 // React and the navigators report misuse only through the console.
 const loggedErrors = jest.spyOn(console, 'error').mockImplementation();
 
+// Nothing may leave the device.
+const network = jest.fn(() => new Promise(() => undefined));
+Object.assign(globalThis, { fetch: network, XMLHttpRequest: network, WebSocket: network });
+
 beforeEach(() => {
   setZone('UTC');
   loggedErrors.mockClear();
 });
-afterEach(() => expect(loggedErrors).not.toHaveBeenCalled());
+afterEach(() => {
+  expect(loggedErrors).not.toHaveBeenCalled();
+  expect(network).not.toHaveBeenCalled();
+});
 
 jest.mock(
   'react-native-safe-area-context',
