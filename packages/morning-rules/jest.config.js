@@ -1,6 +1,5 @@
 // The package's own tests alone, for mutation testing.
 module.exports = {
-  rootDir: __dirname,
   testMatch: ['<rootDir>/tests/*.test.ts'],
   transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
 };

@@ -1,7 +1,7 @@
 /** How each day went, for Home and the heatmap. */
 
 import type { ActivityId } from './catalog';
-import { frozenDays } from './freezes';
+import { hasFreeze } from './freezes';
 import { countsInFigures } from './history';
 import type { Day, DayRecords, Moment, Session } from './records.types';
 import { activitiesOfAll } from './sessionLog';
@@ -19,19 +19,14 @@ export interface DaySummary {
   sessions: Session[];
 }
 
-/** `days` are in order. */
+/** Pass only the sessions near those days: each day looks through them all. */
 export function summariseDays(records: DayRecords, days: Day[], moment: Moment): DaySummary[] {
-  const [first = '', last = ''] = [days[0], days.at(-1)];
-  const isWanted = (day: Day): boolean => day >= first && day <= last;
-  const sessions = records.sessions.filter(
-    (each) => isWanted(each.localDate) && countsInFigures(each, moment),
-  );
-  const freezes = records.freezes.filter(({ coveredDate }) => isWanted(coveredDate));
-  const frozen = frozenDays({ sessions, freezes }, moment.today);
+  const sessions = records.sessions.filter((each) => countsInFigures(each, moment));
 
   function stateOf(day: Day, ofDay: readonly Session[]): DayState {
-    if (frozen.includes(day)) return 'frozen';
-    if (ofDay.length > 0) return ofDay.some(isCompleted) ? 'complete' : 'partial';
+    if (ofDay.some(isCompleted)) return 'complete';
+    if (day < moment.today && hasFreeze(records.freezes, day)) return 'frozen';
+    if (ofDay.length > 0) return 'partial';
     return day > moment.today ? 'upcoming' : 'empty';
   }
 

@@ -13,8 +13,6 @@ export const WEEKDAYS = [
   'Sunday',
 ] as const;
 
-const MIN_BEST_WEEKDAY_COUNT = 2;
-
 export interface Insight {
   kind: 'mood' | 'weekday' | 'activity';
   /** One name, or two that tie. */
@@ -29,18 +27,14 @@ function insightFrom(kind: Insight['kind'], tallies: readonly Tally<{ label: str
 
 export function insightsOf({ days, moods, activities, withActivities }: MonthFigures): Insight[] {
   const counted = days.filter(({ state }) => state === 'complete').map(({ day }) => weekdayOf(day));
-  const bestDay = insightFrom(
-    'weekday',
-    WEEKDAYS.map((label, weekday) => ({
-      item: { label },
-      count: counted.filter((other) => other === weekday).length,
-    })),
-  );
+  const weekdays = WEEKDAYS.map((label, weekday) => ({
+    item: { label },
+    count: counted.filter((other) => other === weekday).length,
+  }));
 
   const insights: Insight[] = [];
   if (totalOf(moods) >= MIN_SAMPLE) insights.push(insightFrom('mood', moods));
-  if (counted.length >= MIN_SAMPLE && bestDay.count >= MIN_BEST_WEEKDAY_COUNT)
-    insights.push(bestDay);
+  if (counted.length >= MIN_SAMPLE) insights.push(insightFrom('weekday', weekdays));
   if (withActivities >= MIN_SAMPLE) insights.push(insightFrom('activity', activities));
   return insights.filter(({ leaders }) => leaders.length > 0);
 }

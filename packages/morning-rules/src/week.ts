@@ -26,7 +26,7 @@ export function weekProgress(records: DayRecords, goal: number, moment: Moment):
 
 /** Ended in its first minute with nothing logged: a slip of the finger, not a morning. */
 function isSlip(session: Session): boolean {
-  return session.status === 'abandoned' && minutesSpent(session) < 1 && isBlankLog(session);
+  return minutesSpent(session) < 1 && isBlankLog(session);
 }
 
 export function firstChartDay(history: readonly Session[], moment: Moment): Day {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { runEnding, sessionOn, TODAY } from '../../../testing/histories';
-import { awardsDue, awardsReachedBy, type Session } from '../src';
-import { recordsOf, openOn, frozenDays, streakIn } from './support/records';
+import { awardsDue, awardsReachedBy, runningSession, sessionBehind, type Session } from '../src';
+import { momentOn, recordsOf, openOn, frozenDays, streakIn } from './support/records';
 
 describe('a running session', () => {
   const running = sessionOn(TODAY, { status: 'running' });
@@ -22,7 +22,10 @@ describe('a running session', () => {
 
   test('that reached zero is completed even after the clock is set back', () => {
     const records = recordsOf([running], TODAY, { checkIns: [running] });
-    expect(openOn(records, TODAY, '06:10').sessions).toMatchObject([{ status: 'completed' }]);
+    expect(openOn(records, TODAY, '06:10')).toMatchObject({
+      sessions: [{ status: 'completed' }],
+      checkIns: [running],
+    });
   });
 
   test('is ended by a later start', () => {
@@ -33,30 +36,42 @@ describe('a running session', () => {
     ]);
   });
 
+  test('owes no check-in if a later start ended it', () => {
+    const later = sessionOn(TODAY, { status: 'running', startedAt: `${TODAY}T06:10:00.000Z` });
+    expect(openOn(recordsOf([running, later], TODAY), TODAY, '06:20').checkIns).toEqual([]);
+  });
+
+  test.each([
+    ['today', TODAY, '06:00', '06:30'],
+    ['yesterday, far to the west', '2027-01-05', '11:30', '12:30'],
+    ['a day to come, under a clock since set back', '2027-03-01', '06:00', '05:00'],
+  ])('is found when it is dated %s', (_, day, start, time) => {
+    const session = sessionOn(day, { status: 'running', startedAt: `${TODAY}T${start}:00.000Z` });
+    const { sessions } = recordsOf([...runEnding('2027-01-20', 30), session]);
+    expect(runningSession(sessions, momentOn(TODAY, time))).toBe(session);
+  });
+
   describe('from 23:40', () => {
     const late = sessionOn('2027-01-05', {
       status: 'running',
       startedAt: '2027-01-05T23:40:00.000Z',
     });
-    const afterMidnight = openOn(
-      recordsOf([late, sessionOn('2027-01-04')], '2027-01-05'),
-      TODAY,
-      '00:10',
-    );
+    const afterMidnight = () =>
+      openOn(recordsOf([late, sessionOn('2027-01-04')], '2027-01-05'), TODAY, '00:10');
 
     test('holds the check date and spends no freeze', () => {
-      expect(afterMidnight.settings.lastStreakCheckDate).toBe('2027-01-05');
-      expect(streakIn(afterMidnight)).toBe(1);
-      const finished = openOn(afterMidnight, TODAY, '00:40');
+      expect(afterMidnight().settings.lastStreakCheckDate).toBe('2027-01-05');
+      expect(streakIn(afterMidnight())).toBe(1);
+      const finished = openOn(afterMidnight(), TODAY, '00:40');
       expect(finished.freezes).toEqual([]);
       expect(streakIn(finished)).toBe(2);
     });
 
     test('has its day frozen if it ends early', () => {
-      const sessions = afterMidnight.sessions.map((each): Session =>
+      const sessions = afterMidnight().sessions.map((each): Session =>
         each.id === late.id ? { ...each, status: 'abandoned' } : each,
       );
-      expect(frozenDays(openOn({ ...afterMidnight, sessions }))).toEqual(['2027-01-05']);
+      expect(frozenDays(openOn({ ...afterMidnight(), sessions }))).toEqual(['2027-01-05']);
     });
   });
 });
@@ -80,6 +95,19 @@ describe('awards', () => {
         reachedAt: sessions[hours - 1]?.endedAt,
       })),
     );
+  });
+
+  test('the next one is earned while the first is held, and names its session', () => {
+    const first = openOn(recordsOf(runEnding('2027-01-02', 1), TODAY));
+    const { sessions, awards } = openOn({
+      ...first,
+      sessions: runEnding('2027-01-07', 6).reverse(),
+    });
+    expect(awards.map((award) => sessionBehind(award, sessions)?.localDate)).toEqual([
+      '2027-01-02',
+      TODAY,
+    ]);
+    expect(sessionBehind(awards[0], sessions.slice(0, -1))).toBeUndefined();
   });
 
   test('sessions ended early earn none', () => {

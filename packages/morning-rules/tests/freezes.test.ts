@@ -22,8 +22,15 @@ describe('freezes', () => {
     expect(after.settings.lastStreakCheckDate).toBe(TODAY);
   });
 
-  test('cover the day of the last check too', () => {
-    expect(frozenDays(openOn(recordsOf(fourDays, '2027-01-05')))).toEqual(['2027-01-05']);
+  test('cover the day of the last check too, and are stored as specified', () => {
+    expect(openOn(recordsOf(fourDays, '2027-01-05')).freezes).toEqual([
+      {
+        id: 'freeze-2027-01-05',
+        coveredDate: '2027-01-05',
+        monthKey: '2027-01',
+        appliedAt: `${TODAY}T12:00:00.000Z`,
+      },
+    ]);
   });
 
   test.each([
@@ -134,10 +141,32 @@ describe('freezes', () => {
     },
   );
 
-  test('do not wait for an unreadable month long past', () => {
-    const after = openOn(recordsOf(fourDays, '2027-01-04'), TODAY, '12:00', [
-      { part: 'sessions', month: '2026-06', kind: 'unavailable' },
-    ]);
+  test.each([
+    ['a plan past its end', true, '2027-01-06T11:00:00.000Z', '2027-01-04'],
+    ['a plan at its end', true, '2027-01-06T12:00:00.000Z', '2027-01-04'],
+    ['no plan that still runs', true, '2027-01-06T12:00:01.000Z', TODAY],
+    ['no plan without an end', true, null, TODAY],
+    ['no plan known to have lapsed', false, '2027-01-01T12:00:00.000Z', TODAY],
+  ])('wait for the service about %s', (_, premium, expiresAt, checked) => {
+    const entitlement = { ...PREMIUM, premium, expiresAt };
+    const records = recordsOf(fourDays, '2027-01-04', { entitlement });
+    const waiting = catchUp(records, momentOn(), { faults: [], isPlanUnconfirmed: true });
+    expect(waiting.settings.lastStreakCheckDate).toBe(checked);
+    expect(openOn(waiting).settings.lastStreakCheckDate).toBe(TODAY);
+  });
+
+  test("do not hold up a free user's check for other damage", () => {
+    const free = recordsOf(fourDays, '2027-01-04', { entitlement: null });
+    const after = openOn(free, TODAY, '12:00', [{ part: 'awards', kind: 'damaged' }]);
+    expect(after.settings.lastStreakCheckDate).toBe(TODAY);
+  });
+
+  test.each([
+    { part: 'sessions', month: '2026-11', kind: 'unavailable' },
+    { part: 'sessions', month: '2027-01', kind: 'damaged' },
+    { part: 'awards', kind: 'unavailable' },
+  ] as const)('do not wait for %j', (fault) => {
+    const after = openOn(recordsOf(fourDays, '2027-01-04'), TODAY, '12:00', [fault]);
     expect(frozenDays(after)).toEqual(['2027-01-05']);
   });
 });

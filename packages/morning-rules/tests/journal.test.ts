@@ -25,6 +25,12 @@ test('History lists finished sessions newest first, or those with one activity',
   expect(listedSessions(history, 'walked')).toEqual([abandoned]);
 });
 
+test('a later date comes first, even if travel began it earlier', () => {
+  const east = sessionOn('2027-01-05', { startedAt: '2027-01-04T17:00:00.000Z' });
+  const west = sessionOn('2027-01-04', { startedAt: '2027-01-04T19:00:00.000Z' });
+  expect([west, east].sort(byNewest)).toEqual([east, west]);
+});
+
 test('last time is the latest earlier session with any activity, or with the one named', () => {
   expect(lastTimeBefore(history, abandoned)).toBe(first);
   expect(lastTimeBefore(history, first)).toBeUndefined();
@@ -89,6 +95,10 @@ describe('a day with several sessions', () => {
     ['no further back than the first', first, null, undefined, falseStart],
   ])('is leafed through %s', (_, session, activity, earlier, later) => {
     expect(neighboursOf(all, session, activity)).toMatchObject({ earlier, later });
+  });
+
+  test('offers no step from a session that has been deleted', () => {
+    expect(neighboursOf(all, sessionAt(DAY, '15:00'), null)).toEqual({ sameDay: [] });
   });
 
   test('is offered whole as last time, up to the session being logged', () => {

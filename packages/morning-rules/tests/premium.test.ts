@@ -1,9 +1,13 @@
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { DAY } from '../../../testing/histories';
 import {
   afterBuying,
+  entitlementAt,
+  entryOf,
+  hasTrial,
   isLocked,
   isUnverified,
+  PLANS,
   settingsInForce,
   SOUNDS,
   THEMES,
@@ -87,6 +91,34 @@ test.each([
     false,
     lastDay,
   ]);
+});
+
+describe('a first purchase', () => {
+  const BOUGHT_AT = Date.parse('2020-01-01T12:00Z');
+  const TRIAL_END = BOUGHT_AT + 7 * DAY;
+  const trial = () => afterBuying('monthly', null, BOUGHT_AT);
+
+  test('has a trial, unless it is Lifetime, and no later one has', () => {
+    expect(PLANS.map(({ id }) => hasTrial(id, null))).toEqual([true, true, false]);
+    expect(PLANS.map(({ id }) => hasTrial(id, LAPSED))).toEqual([false, false, false]);
+  });
+
+  test.each([
+    ['is on trial for seven days', TRIAL_END - 1, true, true, '2020-01-08'],
+    ['then runs for its period', TRIAL_END, true, false, '2020-02-08'],
+    ['then lapses, and says when', TRIAL_END + 31 * DAY, false, false, '2020-02-08'],
+  ])('%s', (_, now, premium, inTrial, end) => {
+    const expiresAt = `${end}T12:00:00.000Z`;
+    expect(entitlementAt(trial(), now)).toEqual({ premium, inTrial, expiresAt, plan: 'monthly' });
+  });
+
+  test('gives way to a plan bought during its trial, which keeps the trial', () => {
+    expect(afterBuying('annual', trial(), BOUGHT_AT + DAY)).toEqual({ ...trial(), plan: 'annual' });
+  });
+});
+
+test('an id that no catalog has is refused by name', () => {
+  expect(() => entryOf(PLANS, 'weekly')).toThrow('weekly');
 });
 
 test('the cache is trusted for seven days, and premium stays as last known after that', () => {

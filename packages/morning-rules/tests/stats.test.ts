@@ -15,41 +15,43 @@ const onDate = (date: number, fields: Partial<Session> = {}) =>
   sessionOn(`${MONTH}-${String(date).padStart(2, '0')}`, fields);
 
 describe("a month's figures", () => {
-  const figures = monthFigures(
-    recordsOf([
-      sessionOn('2026-12-31', { mood: 'calm', activities: ['read'] }),
-      onDate(1, { plannedMinutes: 45, mood: 'calm', activities: ['read', 'walked'] }),
-      onDate(1, { status: 'abandoned' }),
-      onDate(2, { status: 'abandoned', mood: 'focused', activities: ['walked'] }),
-      onDate(4, { plannedMinutes: 90 }),
-      onDate(5),
-      onDate(6, { status: 'running' }),
-      onDate(20, { mood: 'calm', activities: ['read'] }),
-    ]),
-    MONTH,
-    momentOn(TODAY),
-  );
+  const figures = () =>
+    monthFigures(
+      recordsOf([
+        sessionOn('2026-12-31', { mood: 'calm', activities: ['read'] }),
+        onDate(1, { plannedMinutes: 45, mood: 'calm', activities: ['read', 'walked'] }),
+        onDate(1, { status: 'abandoned' }),
+        onDate(2, { status: 'abandoned', mood: 'focused', activities: ['walked'] }),
+        onDate(4, { plannedMinutes: 90 }),
+        onDate(5),
+        onDate(6, { status: 'running' }),
+        onDate(20, { mood: 'calm', activities: ['read'] }),
+      ]),
+      MONTH,
+      momentOn(TODAY),
+    );
 
   test('total completed sessions, and rate them against the finished ones', () => {
-    expect(figures).toMatchObject({ listed: 5, completed: 3, minutes: 195, completionPercent: 60 });
+    expect(figures()).toMatchObject({
+      listed: 5,
+      completed: 3,
+      minutes: 195,
+      completionPercent: 60,
+    });
   });
 
   test('shade complete over partial, and days to come apart from missed ones', () => {
-    expect(figures.days).toHaveLength(31);
-    expect(figures.days.slice(0, 7).map(({ state }) => state)).toEqual([
-      'complete',
-      'partial',
-      'empty',
-      'complete',
-      'complete',
-      'empty',
-      'upcoming',
-    ]);
+    expect(figures().days).toHaveLength(31);
+    expect(
+      figures()
+        .days.slice(0, 7)
+        .map(({ state }) => state),
+    ).toEqual(['complete', 'partial', 'empty', 'complete', 'complete', 'empty', 'upcoming']);
   });
 
   test('count whatever was logged, the most frequent activity first', () => {
-    expect(figures.moods.map(({ count }) => count)).toEqual([1, 1, 0]);
-    expect(figures.activities.map(({ item, count }) => `${item.id} ${count}`)).toEqual([
+    expect(figures().moods.map(({ count }) => count)).toEqual([1, 1, 0]);
+    expect(figures().activities.map(({ item, count }) => `${item.id} ${count}`)).toEqual([
       'walked 2',
       'read 1',
       'stretched 0',

@@ -49,6 +49,15 @@ describe('the streak', () => {
       1,
       1,
     ],
+    [
+      'counts a day that also has a session running',
+      [
+        sessionOn(TODAY),
+        sessionOn(TODAY, { status: 'running', startedAt: `${TODAY}T05:00:00.000Z` }),
+      ],
+      1,
+      1,
+    ],
     ['leaves out days to come', runEnding('2027-01-09', 4), 1, 1],
   ])('%s', (_, sessions, current, longest) => {
     expect(streaksNow(recordsOf(sessions), momentOn())).toMatchObject({ current, longest });

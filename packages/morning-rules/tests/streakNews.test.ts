@@ -35,7 +35,7 @@ describe('the outlook', () => {
 
 describe('a break', () => {
   const lastSeenOn = (day: string, fields: Partial<Records> = {}) =>
-    openOn(recordsOf([sessionOn(day)], day, fields));
+    recordsOf([sessionOn(day)], day, fields);
   const endedOn = (day: string) => ({
     entitlement: { ...PREMIUM, premium: false, expiresAt: `${day}T12:00:00.000Z` },
   });
@@ -56,7 +56,8 @@ describe('a break', () => {
       0,
       'premiumEnded',
     ],
-  ])("%s keeps its reason through that day's morning", (_, records, frozenCount, reason) => {
+  ])("%s keeps its reason through that day's morning", (_, before, frozenCount, reason) => {
+    const records = openOn(before);
     for (const news of [newsOf(records), newsOf(afterMorning(records))]) {
       expect(news.frozen).toHaveLength(frozenCount);
       expect(news.unfrozen).toEqual({ day: YESTERDAY, reason });
@@ -66,14 +67,19 @@ describe('a break', () => {
   });
 
   test('is told while its day is on the chart, and no longer', () => {
-    const broken = lastSeenOn('2027-01-02');
+    const broken = openOn(lastSeenOn('2027-01-02'));
     const toldOn = (day: string) => newsOf(openOn(broken, day), day).unfrozen;
     expect(toldOn('2027-01-11')).toEqual({ day: YESTERDAY, reason: 'noFreezeLeft' });
     expect(toldOn('2027-01-12')).toBeNull();
   });
 
-  test('is not told before the check has run', () => {
-    const waiting = recordsOf([sessionOn('2027-01-04')], '2027-01-04', bothUsed);
+  test('loses its reason once another plan is held', () => {
+    const lapsed = openOn(lastSeenOn('2027-01-03', endedOn('2027-01-04')));
+    expect(newsOf({ ...lapsed, entitlement: PREMIUM }).unfrozen).toBeNull();
+  });
+
+  test.each(['2027-01-04', null])('is not told while the check date is %s', (checked) => {
+    const waiting = recordsOf([sessionOn('2027-01-04')], checked, bothUsed);
     expect(newsOf(waiting)).toMatchObject({ unfrozen: null, outlook: null });
   });
 
@@ -82,10 +88,6 @@ describe('a break', () => {
     [
       'a plan that still ran that day',
       recordsOf([sessionOn('2027-01-04')], TODAY, endedOn(YESTERDAY)),
-    ],
-    [
-      'a plan bought again since',
-      { ...lastSeenOn('2027-01-03', endedOn('2027-01-04')), entitlement: PREMIUM },
     ],
     [
       'a day that lost its session',
@@ -105,6 +107,13 @@ test.each([
 ])('freezes spent today on days %s are news only if recent', (_, today, frozen) => {
   const records = openOn(recordsOf([sessionOn('2027-01-04')], '2027-01-04'), today);
   expect(newsOf(records, today).frozen).toEqual(frozen);
+});
+
+test('freezes are told in order, though a wrong clock gave the later one first', () => {
+  const records = recordsOf([sessionOn('2027-01-03')], '2027-01-03', {
+    freezes: [freezeOn(YESTERDAY)],
+  });
+  expect(newsOf(openOn(records)).frozen).toEqual(['2027-01-04', YESTERDAY]);
 });
 
 test.each([

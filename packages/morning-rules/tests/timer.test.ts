@@ -1,13 +1,16 @@
 import { describe, expect, test } from '@jest/globals';
-import { MINUTE, sessionOn, TODAY } from '../../../testing/histories';
+import { DAY, MINUTE, sessionOn, TODAY } from '../../../testing/histories';
 import {
+  dayNumber,
   endSession,
+  hasBegun,
   isChimeTimely,
   minutesSpent,
   newSession,
   remainingMs,
   SESSION_LENGTHS,
 } from '../src';
+import { momentOn } from './support/records';
 
 const running = sessionOn(TODAY, { status: 'running' });
 const start = Date.parse(running.startedAt);
@@ -90,3 +93,20 @@ test.each([
 ])('the chime is timely %i ms after zero: %s', (late, isTimely) => {
   expect(isChimeTimely(running, zero + late)).toBe(isTimely);
 });
+
+test.each([
+  ['today, though the clock is now before its start', TODAY, '13:00', true],
+  ['two days on, in the furthest zone', '2027-01-08', '12:00', true],
+  ['three days on, where no zone is', '2027-01-09', '11:00', false],
+  ['tomorrow, and yet to start', '2027-01-07', '12:01', false],
+])('at noon, whether a session has begun if it is dated %s', (_, day, time, expected) => {
+  const session = sessionOn(day, { startedAt: `${TODAY}T${time}:00.000Z` });
+  expect(hasBegun(session, momentOn())).toBe(expected);
+});
+
+test.each(['1970-01-01', '1999-12-31', '2028-02-29', '2100-03-01'])(
+  '%s has the number of its day',
+  (day) => {
+    expect(dayNumber(day)).toBe(Date.parse(day) / DAY);
+  },
+);

@@ -7,7 +7,7 @@ import { anyStep, liveDay, type Step } from './support/days';
 import { momentOn, openOn, PREMIUM, recordsOf } from './support/records';
 
 const FIRST_DAY = '2026-12-10';
-const RUNS = { seed: 20270107, numRuns: 200 };
+const RUNS = { seed: 20270107, numRuns: 200, endOnFailure: true };
 
 const steps = fc.array(anyStep, { minLength: 1, maxLength: 25, size: 'max' });
 const entitlements = fc.constantFrom(PREMIUM, PREMIUM, null);
