@@ -52,6 +52,8 @@ export function Button({
         variant={isPrimary ? 'action' : 'label'}
         tone={TONES[variant]}
         centered
+        // Any larger, and "Skip mood" would squeeze Save off a small screen.
+        maxFontSizeMultiplier={1.5}
         style={layout.shrink}
       >
         {title}
