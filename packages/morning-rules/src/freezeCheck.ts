@@ -2,7 +2,7 @@
 
 import { earlierOf, monthOf, shiftDay } from './days';
 import { coverMissedDays, firstDayLapsed, FREEZES_PER_MONTH } from './freezes';
-import type { Day, Entitlement, Moment, ReadFault, Records } from './records.types';
+import type { Day, Entitlement, Moment, ReadFault, Records, Settings } from './records.types';
 import { isRunning } from './timer';
 
 /** What the app may not know yet. */
@@ -29,15 +29,19 @@ function isPlanInDoubt(held: Entitlement | null, doubts: Doubts, now: number): b
   return doubts.isPlanUnconfirmed && endsAt <= now;
 }
 
+/** Until the check has run, a day may only look missed, or may yet be frozen. */
+export function isCheckedUpTo({ lastStreakCheckDate }: Partial<Settings>, day: Day): boolean {
+  return (lastStreakCheckDate ?? '') >= day;
+}
+
 export function checkMissedDays(records: Records, moment: Moment, doubts: Doubts): Records {
   const { sessions, settings, entitlement } = records;
   const { today } = moment;
   const until = earlierOf(sessions.find(isRunning)?.localDate ?? today, today);
-  const checked = settings.lastStreakCheckDate;
   // Only Start moves the date back. Here a wrong clock would open settled gaps to freezes again.
-  if (checked && checked >= until) return records;
+  if (isCheckedUpTo(settings, until)) return records;
 
-  const first = checked ?? until;
+  const first = settings.lastStreakCheckDate ?? until;
   if (restsOnUnread(doubts.faults, first) || isPlanInDoubt(entitlement, doubts, moment.now)) {
     return records;
   }

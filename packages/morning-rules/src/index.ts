@@ -5,6 +5,7 @@ export * from './catalog';
 export * from './catchUp';
 export * from './days';
 export * from './daySummaries';
+export { isCheckedUpTo } from './freezeCheck';
 export * from './freezes';
 export * from './history';
 export * from './insights';

@@ -1,6 +1,7 @@
 /** What there is to say of the streak today: its freezes, its break, and what today means. */
 
 import { monthOf, shiftDay, shiftMonth, wallClockAt } from './days';
+import { isCheckedUpTo } from './freezeCheck';
 import { freezesLeft, frozenDays, hasFreeze } from './freezes';
 import type { Day, DayRecords, Moment, Settings } from './records.types';
 import { isCounted, latestDay, streaksNow } from './streak';
@@ -36,15 +37,10 @@ function frozenToday(records: DayRecords, { today, utcOffsetMinutes }: Moment): 
   return frozenDays({ ...records, freezes }, today).sort();
 }
 
-/** Until the check has run, a day may only look missed, or may yet be frozen. */
-function isSettled({ lastStreakCheckDate }: StreakRecords, today: Day): boolean {
-  return (lastStreakCheckDate ?? '') >= today;
-}
-
 function unfrozenBreak(records: StreakRecords, moment: Moment): StreakNews['unfrozen'] {
   const { sessions, freezes, lapsedFrom } = records;
   const last = sessions.find((each) => each.localDate < moment.today && isCompleted(each));
-  if (!last || !isSettled(records, moment.today)) return null;
+  if (!last || !isCheckedUpTo(records, moment.today)) return null;
   let day = shiftDay(last.localDate, 1);
   while (hasFreeze(freezes, day)) day = shiftDay(day, 1);
 
@@ -56,7 +52,7 @@ function unfrozenBreak(records: StreakRecords, moment: Moment): StreakNews['unfr
 function outlookOf(records: StreakRecords, streak: number, moment: Moment): StreakNews['outlook'] {
   const { sessions, bestStreak } = records;
   if (streak === 0)
-    return bestStreak > 0 && isSettled(records, moment.today) ? 'startsAgain' : null;
+    return bestStreak > 0 && isCheckedUpTo(records, moment.today) ? 'startsAgain' : null;
   if (!isCounted(sessions, latestDay(sessions, moment))) return 'canGrow';
   return streak >= Math.max(bestStreak, SHORTEST_WORTH_TELLING) ? 'longest' : null;
 }

@@ -1,6 +1,6 @@
 /** Launch, each return to the foreground, and the turn of the day while the app is open. */
 
-import { MS_PER_MINUTE } from '@morning/rules';
+import { isCheckedUpTo, MS_PER_MINUTE } from '@morning/rules';
 import { currentMoment, now } from '../services/clock/clock';
 import { isInForeground, onForeground } from '../services/device/foreground';
 import { onOtherWriter } from '../services/storage/otherWriters';
@@ -14,8 +14,7 @@ async function confirmPlan(): Promise<void> {
   await refreshEntitlement();
   const { settings, moment } = useRecordStore.getState();
   // The check for missed days waits for this answer while the plan is in doubt.
-  const isWaiting = (settings.lastStreakCheckDate ?? '') < moment.today;
-  if (isWaiting) catchUpWithClock({ isPlanUnconfirmed: false });
+  if (!isCheckedUpTo(settings, moment.today)) catchUpWithClock({ isPlanUnconfirmed: false });
 }
 
 function hasDayOrZoneChanged(): boolean {
